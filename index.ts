@@ -1,0 +1,4 @@
+import { createDeviceServices } from '@/services/device-services';
+import { start } from '@/shell/start';
+
+start(createDeviceServices());

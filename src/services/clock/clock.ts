@@ -1,0 +1,4 @@
+export interface Clock {
+  /** The present instant. Its local fields are the person's wall clock. */
+  now(): Date;
+}
