@@ -1,0 +1,75 @@
+import {
+  addNotificationResponseReceivedListener,
+  cancelScheduledNotificationAsync,
+  clearLastNotificationResponse,
+  getAllScheduledNotificationsAsync,
+  getLastNotificationResponse,
+  type NotificationResponse,
+  SchedulableTriggerInputTypes,
+  scheduleNotificationAsync,
+} from 'expo-notifications';
+import { Linking } from 'react-native';
+
+import {
+  CHANNEL_ID,
+  ensureChannel,
+  getPermission,
+  requestPermission,
+} from './device-permission';
+import { type Notifier } from './notifier';
+
+/**
+ * On import, expo-notifications sends a push token to Expo if a stored flag says
+ * so. Only its push functions set that flag, and the app calls none of them.
+ *
+ * No notification handler is set, so a reminder that falls due while the app is
+ * in front is not shown.
+ */
+export function createDeviceNotifier(): Notifier {
+  const toldTaps = new Set<string>();
+
+  return {
+    getPermission,
+    requestPermission,
+
+    async schedule(id, time, { title, body }) {
+      // Before Android 13 nothing is asked, so the channel may not exist yet.
+      await ensureChannel();
+      await scheduleNotificationAsync({
+        identifier: id,
+        content: { title, body, sound: true },
+        trigger: {
+          type: SchedulableTriggerInputTypes.DATE,
+          date: time,
+          channelId: CHANNEL_ID,
+        },
+      });
+    },
+
+    cancel: (id) => cancelScheduledNotificationAsync(id),
+
+    async scheduledIds() {
+      const requests = await getAllScheduledNotificationsAsync();
+      return requests.map(({ identifier }) => identifier);
+    },
+
+    onTap(listener) {
+      // The tap that launched the app can come as the last response, as an event, or as both.
+      function tell({ notification }: NotificationResponse): void {
+        const id = notification.request.identifier;
+        const tap = `${id} ${notification.date}`;
+        clearLastNotificationResponse();
+        if (toldTaps.has(tap)) return;
+        toldTaps.add(tap);
+        listener(id);
+      }
+
+      const subscription = addNotificationResponseReceivedListener(tell);
+      const launchTap = getLastNotificationResponse();
+      if (launchTap) tell(launchTap);
+      return () => subscription.remove();
+    },
+
+    openSystemSettings: () => void Linking.openSettings(),
+  };
+}
