@@ -21,9 +21,21 @@ const phone = (platform) => ({
   displayName: platform,
   preset: `jest-expo/${platform}`,
   testMatch: ['<rootDir>/{src,test}/**/*.test.tsx'],
+  testPathIgnorePatterns: [`\\.(?!${platform})(ios|android)\\.test\\.tsx$`],
+  setupFiles: ['<rootDir>/test/native/libraries.ts'],
+  transform: {
+    '\\.[jt]sx?$': [
+      'babel-jest',
+      {
+        caller: { name: 'metro', bundler: 'jest', platform },
+        plugins: [require.resolve('./test/native/require-context-plugin')],
+      },
+    ],
+  },
 });
 
-// A .test.ts file runs once, in Node. A .test.tsx file runs as iOS and as Android.
+// A .test.ts file runs once, in Node. A .test.tsx file runs as iOS and as Android,
+// unless it is named .ios.test.tsx or .android.test.tsx.
 module.exports = {
   testTimeout: 120_000,
   projects: [

@@ -9,32 +9,37 @@ export type GlanceFace = {
   link: string;
 };
 
-function stampWords(count: number, stampedToday: boolean): string {
+function stampWords(count: number): string {
   if (count === 0) return 'No stamps yet';
-  const total = count === 1 ? '1 stamp' : `${count} stamps`;
-  return stampedToday ? `Stamped today · ${total}` : total;
+  return count === 1 ? '1 stamp' : `${count} stamps`;
 }
 
-/** `today` is the surface's own local date, as YYYY-MM-DD. */
-export function glanceFace(snapshot: Snapshot, today: string): GlanceFace {
-  const { quest, stampCount, lastStampDate } = snapshot;
-  const stampedToday = lastStampDate === today;
-  const stamps = stampWords(stampCount, stampedToday);
-
+/** The face on any day that has no stamp. */
+export function restingFace({ quest, stampCount }: Snapshot): GlanceFace {
+  const stamps = { stamps: stampWords(stampCount), stampedToday: false };
   if (!quest) {
     return {
+      ...stamps,
       title: 'No current quest',
       detail: "Pick one when you're ready",
-      stamps,
-      stampedToday,
       link: 'daresay://',
     };
   }
   return {
+    ...stamps,
     title: quest.title,
     detail: `Difficulty ${quest.difficulty}`,
-    stamps,
-    stampedToday,
     link: `daresay://quest/${encodeURIComponent(quest.id)}`,
+  };
+}
+
+/** `today` is the surface's own local date, as YYYY-MM-DD. */
+export function glanceFace(snapshot: Snapshot, today: string): GlanceFace {
+  const face = restingFace(snapshot);
+  if (snapshot.lastStampDate !== today) return face;
+  return {
+    ...face,
+    stamps: `Stamped today · ${face.stamps}`,
+    stampedToday: true,
   };
 }
