@@ -4,6 +4,7 @@ import { version } from './package.json';
 import palette from './src/components/ui/palette.json';
 
 const APP_ID = 'app.daresay.journal';
+const APP_GROUP = `group.${APP_ID}`;
 
 const config: ExpoConfig = {
   name: 'Daresay',
@@ -14,9 +15,67 @@ const config: ExpoConfig = {
   orientation: 'portrait',
   userInterfaceStyle: 'dark',
   backgroundColor: palette.night,
-  ios: { bundleIdentifier: APP_ID },
-  android: { package: APP_ID },
-  plugins: [['expo-router', { sitemap: false }], 'expo-font'],
+  icon: './assets/icon.png',
+  ios: {
+    bundleIdentifier: APP_ID,
+    appleTeamId: process.env.APPLE_TEAM_ID,
+    entitlements: { 'com.apple.security.application-groups': [APP_GROUP] },
+  },
+  android: {
+    package: APP_ID,
+    allowBackup: false,
+    adaptiveIcon: {
+      foregroundImage: './assets/adaptive-foreground.png',
+      backgroundImage: './assets/adaptive-background.png',
+      monochromeImage: './assets/adaptive-monochrome.png',
+      backgroundColor: palette.night,
+    },
+  },
+  plugins: [
+    // Mods run from last to first, and this one removes what others add.
+    './plugins/with-no-push',
+    './plugins/with-no-android-backup',
+    './plugins/with-fewest-permissions',
+    './plugins/with-android-shortcuts',
+    './plugins/with-app-intents',
+    ['expo-router', { sitemap: false }],
+    'expo-font',
+    [
+      'expo-notifications',
+      { icon: './assets/notification-icon.png', color: palette.earned },
+    ],
+    [
+      'expo-splash-screen',
+      {
+        image: './assets/splash.png',
+        imageWidth: 160,
+        backgroundColor: palette.night,
+      },
+    ],
+    [
+      'expo-widgets',
+      {
+        bundleIdentifier: `${APP_ID}.widgets`,
+        groupIdentifier: APP_GROUP,
+        widgets: [
+          {
+            name: 'QuestWidget',
+            displayName: 'Current quest',
+            description: 'Your quest and your stamps, at a glance.',
+            ios: {
+              supportedFamilies: [
+                'systemSmall',
+                'systemMedium',
+                'accessoryRectangular',
+              ],
+              contentMarginsDisabled: true,
+            },
+          },
+        ],
+      },
+    ],
+    '@bacons/apple-targets',
+  ],
 };
 
 export default config;

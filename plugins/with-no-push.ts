@@ -1,0 +1,36 @@
+import {
+  AndroidConfig,
+  type ConfigPlugin,
+  withAndroidManifest,
+  withEntitlementsPlist,
+  withPlugins,
+} from 'expo/config-plugins';
+
+const FIREBASE_SWITCHES = [
+  'firebase_messaging_auto_init_enabled',
+  'firebase_analytics_collection_enabled',
+  'firebase_data_collection_default_enabled',
+];
+
+const withoutPushEntitlement: ConfigPlugin = (config) =>
+  withEntitlementsPlist(config, (mod) => {
+    delete mod.modResults['aps-environment'];
+    return mod;
+  });
+
+const withFirebaseOff: ConfigPlugin = (config) =>
+  withAndroidManifest(config, (mod) => {
+    const { addMetaDataItemToMainApplication, getMainApplicationOrThrow } =
+      AndroidConfig.Manifest;
+    const application = getMainApplicationOrThrow(mod.modResults);
+    for (const name of FIREBASE_SWITCHES) {
+      addMetaDataItemToMainApplication(application, name, 'false');
+    }
+    return mod;
+  });
+
+/** expo-notifications and expo-widgets prepare for remote push, which the app never uses. */
+const withNoPush: ConfigPlugin = (config) =>
+  withPlugins(config, [withoutPushEntitlement, withFirebaseOff]);
+
+export default withNoPush;
