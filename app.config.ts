@@ -31,6 +31,7 @@ const config: ExpoConfig = {
       backgroundColor: palette.night,
     },
   },
+  // Ours are JavaScript: NativeWind loads this list with an @expo/config that cannot read TypeScript plugins.
   plugins: [
     // Mods run from last to first, and this one removes what others add.
     './plugins/with-no-push',

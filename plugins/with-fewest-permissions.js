@@ -1,11 +1,9 @@
-import { join } from 'node:path';
+// @ts-check
+const { join } = require('node:path');
 
-import {
-  AndroidConfig,
-  type ConfigPlugin,
-  withDangerousMod,
-  XML,
-} from 'expo/config-plugins';
+const { AndroidConfig, withDangerousMod, XML } = require('expo/config-plugins');
+
+/** @import { ConfigPlugin } from 'expo/config-plugins' */
 
 /** What the template and the libraries ask for on Android, and the app never uses. */
 const UNUSED = [
@@ -37,8 +35,11 @@ const UNUSED = [
   'me.everything.badger.permission.BADGE_COUNT_WRITE',
 ];
 
-/** Only a debug build needs the network, to reach Metro. Purchases go through the Play Store app. */
-const withOfflineRelease: ConfigPlugin = (config) =>
+/**
+ * Only a debug build needs the network, to reach Metro. Purchases go through the Play Store app.
+ * @type {ConfigPlugin}
+ */
+const withOfflineRelease = (config) =>
   withDangerousMod(config, [
     'android',
     async (mod) => {
@@ -66,9 +67,10 @@ const withOfflineRelease: ConfigPlugin = (config) =>
     },
   ]);
 
-const withFewestPermissions: ConfigPlugin = (config) =>
+/** @type {ConfigPlugin} */
+const withFewestPermissions = (config) =>
   withOfflineRelease(
     AndroidConfig.Permissions.withBlockedPermissions(config, UNUSED)
   );
 
-export default withFewestPermissions;
+module.exports = withFewestPermissions;

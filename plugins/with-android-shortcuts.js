@@ -1,13 +1,15 @@
-import { join } from 'node:path';
+// @ts-check
+const { join } = require('node:path');
 
-import {
+const {
   AndroidConfig,
-  type ConfigPlugin,
   withAndroidManifest,
   withDangerousMod,
   withPlugins,
   XML,
-} from 'expo/config-plugins';
+} = require('expo/config-plugins');
+
+/** @import { ConfigPlugin } from 'expo/config-plugins' */
 
 // Each id also names a label and an icon in modules/daresay-glance.
 const SHORTCUTS = [
@@ -15,8 +17,11 @@ const SHORTCUTS = [
   { id: 'daresay_log_attempt', link: 'daresay://quick-log' },
 ];
 
-/** Written here and not in the module, since it must spell out the application id. */
-const withShortcutsFile: ConfigPlugin = (config) =>
+/**
+ * Written here and not in the module, since it must spell out the application id.
+ * @type {ConfigPlugin}
+ */
+const withShortcutsFile = (config) =>
   withDangerousMod(config, [
     'android',
     async (mod) => {
@@ -53,12 +58,14 @@ const withShortcutsFile: ConfigPlugin = (config) =>
     },
   ]);
 
-const withShortcutsOnLauncher: ConfigPlugin = (config) =>
+/** @type {ConfigPlugin} */
+const withShortcutsOnLauncher = (config) =>
   withAndroidManifest(config, (mod) => {
     const name = 'android.app.shortcuts';
-    const activity: AndroidConfig.Manifest.ManifestActivity & {
-      'meta-data'?: AndroidConfig.Manifest.ManifestMetaData[];
-    } = AndroidConfig.Manifest.getMainActivityOrThrow(mod.modResults);
+    /** @type {AndroidConfig.Manifest.ManifestActivity & { 'meta-data'?: AndroidConfig.Manifest.ManifestMetaData[] }} */
+    const activity = AndroidConfig.Manifest.getMainActivityOrThrow(
+      mod.modResults
+    );
 
     activity['meta-data'] = [
       ...(activity['meta-data'] ?? []).filter(
@@ -69,7 +76,8 @@ const withShortcutsOnLauncher: ConfigPlugin = (config) =>
     return mod;
   });
 
-const withAndroidShortcuts: ConfigPlugin = (config) =>
+/** @type {ConfigPlugin} */
+const withAndroidShortcuts = (config) =>
   withPlugins(config, [withShortcutsFile, withShortcutsOnLauncher]);
 
-export default withAndroidShortcuts;
+module.exports = withAndroidShortcuts;

@@ -1,10 +1,12 @@
-import {
+// @ts-check
+const {
   AndroidConfig,
-  type ConfigPlugin,
   withAndroidManifest,
   withEntitlementsPlist,
   withPlugins,
-} from 'expo/config-plugins';
+} = require('expo/config-plugins');
+
+/** @import { ConfigPlugin } from 'expo/config-plugins' */
 
 const FIREBASE_SWITCHES = [
   'firebase_messaging_auto_init_enabled',
@@ -12,13 +14,15 @@ const FIREBASE_SWITCHES = [
   'firebase_data_collection_default_enabled',
 ];
 
-const withoutPushEntitlement: ConfigPlugin = (config) =>
+/** @type {ConfigPlugin} */
+const withoutPushEntitlement = (config) =>
   withEntitlementsPlist(config, (mod) => {
     delete mod.modResults['aps-environment'];
     return mod;
   });
 
-const withFirebaseOff: ConfigPlugin = (config) =>
+/** @type {ConfigPlugin} */
+const withFirebaseOff = (config) =>
   withAndroidManifest(config, (mod) => {
     const { addMetaDataItemToMainApplication, getMainApplicationOrThrow } =
       AndroidConfig.Manifest;
@@ -29,8 +33,11 @@ const withFirebaseOff: ConfigPlugin = (config) =>
     return mod;
   });
 
-/** expo-notifications and expo-widgets prepare for remote push, which the app never uses. */
-const withNoPush: ConfigPlugin = (config) =>
+/**
+ * expo-notifications and expo-widgets prepare for remote push, which the app never uses.
+ * @type {ConfigPlugin}
+ */
+const withNoPush = (config) =>
   withPlugins(config, [withoutPushEntitlement, withFirebaseOff]);
 
-export default withNoPush;
+module.exports = withNoPush;

@@ -1,13 +1,15 @@
-import { join } from 'node:path';
+// @ts-check
+const { join } = require('node:path');
 
-import {
+const {
   AndroidConfig,
-  type ConfigPlugin,
   withAndroidManifest,
   withDangerousMod,
   withPlugins,
   XML,
-} from 'expo/config-plugins';
+} = require('expo/config-plugins');
+
+/** @import { ConfigPlugin } from 'expo/config-plugins' */
 
 const EVERYTHING = {
   exclude: ['root', 'file', 'database', 'sharedpref', 'external'].map(
@@ -15,7 +17,8 @@ const EVERYTHING = {
   ),
 };
 
-const withRulesFile: ConfigPlugin = (config) =>
+/** @type {ConfigPlugin} */
+const withRulesFile = (config) =>
   withDangerousMod(config, [
     'android',
     async (mod) => {
@@ -35,7 +38,8 @@ const withRulesFile: ConfigPlugin = (config) =>
     },
   ]);
 
-const withRulesInManifest: ConfigPlugin = (config) =>
+/** @type {ConfigPlugin} */
+const withRulesInManifest = (config) =>
   withAndroidManifest(config, (mod) => {
     const application = AndroidConfig.Manifest.getMainApplicationOrThrow(
       mod.modResults
@@ -45,8 +49,11 @@ const withRulesInManifest: ConfigPlugin = (config) =>
     return mod;
   });
 
-/** From Android 12, `allowBackup: false` alone still lets app data be copied to another phone. */
-const withNoAndroidBackup: ConfigPlugin = (config) =>
+/**
+ * From Android 12, `allowBackup: false` alone still lets app data be copied to another phone.
+ * @type {ConfigPlugin}
+ */
+const withNoAndroidBackup = (config) =>
   withPlugins(config, [withRulesFile, withRulesInManifest]);
 
-export default withNoAndroidBackup;
+module.exports = withNoAndroidBackup;

@@ -1,14 +1,16 @@
-import { readdirSync, readFileSync } from 'node:fs';
-import { join } from 'node:path';
+// @ts-check
+const { readdirSync, readFileSync } = require('node:fs');
+const { join } = require('node:path');
 
-import {
-  type ConfigPlugin,
-  IOSConfig,
-  withXcodeProject,
-} from 'expo/config-plugins';
+const { IOSConfig, withXcodeProject } = require('expo/config-plugins');
 
-/** Siri and Shortcuts find App Shortcuts only in the app's own target, not in a pod. */
-const withAppIntents: ConfigPlugin = (config) =>
+/** @import { ConfigPlugin } from 'expo/config-plugins' */
+
+/**
+ * Siri and Shortcuts find App Shortcuts only in the app's own target, not in a pod.
+ * @type {ConfigPlugin}
+ */
+const withAppIntents = (config) =>
   withXcodeProject(config, (mod) => {
     const { projectRoot, platformProjectRoot } = mod.modRequest;
     const folder = join(projectRoot, 'plugins', 'app-intents');
@@ -27,4 +29,4 @@ const withAppIntents: ConfigPlugin = (config) =>
     return mod;
   });
 
-export default withAppIntents;
+module.exports = withAppIntents;
