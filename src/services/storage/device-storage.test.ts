@@ -63,6 +63,14 @@ it('asks MMKV to salvage a damaged file', () => {
   });
 });
 
+it('asks MMKV to empty a damaged file that must be right or nothing', () => {
+  setUp().storage.open('journal', { emptyIfDamaged: true }).keys();
+  expect(createMMKV).toHaveBeenCalledWith({
+    id: 'journal',
+    recoveryStrategy: 'discard-on-error',
+  });
+});
+
 describe('destroy', () => {
   it.each([1, 10_000])(
     'leaves none of %i fears from an earlier launch in the file',

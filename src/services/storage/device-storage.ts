@@ -7,15 +7,6 @@ const PAGE_BYTES = 16 * 1024;
 const BLANK_KEY = '~blank';
 
 /**
- * By default MMKV empties a file whose checksum fails, which loses every key to
- * one bad byte and looks like a fresh install. Recovery keeps each key that can
- * still be read, so a value may come back damaged or out of date.
- */
-function openFile(id: string): MMKV {
-  return createMMKV({ id, recoveryStrategy: 'recover-on-error' });
-}
-
-/**
  * `deleteMMKV` is not safe on a file that has been opened. It frees the native
  * instance, while the listeners that `createMMKV` adds, which cannot be removed,
  * call that instance on the next foreground or memory warning.
@@ -36,9 +27,13 @@ function wipe(file: MMKV): void {
 
 export function createDeviceStorage(): Storage {
   return {
-    open(id) {
+    open(id, options) {
+      const recoveryStrategy = options?.emptyIfDamaged
+        ? 'discard-on-error'
+        : 'recover-on-error';
       let instance: MMKV | undefined;
-      const file = (): MMKV => (instance ??= openFile(id));
+      const file = (): MMKV =>
+        (instance ??= createMMKV({ id, recoveryStrategy }));
       return {
         get: (key) => file().getString(key),
         set: (key, value) => file().set(key, value),

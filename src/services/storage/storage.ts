@@ -5,10 +5,14 @@ export interface KeyValues {
   set(key: string, value: string): void;
   remove(key: string): void;
   keys(): string[];
-  /** Deletes the file itself. The next call starts an empty one. */
+  /** Empties the file and leaves none of its text behind, or throws. */
   destroy(): void;
 }
 
 export interface Storage {
-  open(name: string): KeyValues;
+  /**
+   * A file that fails its checksum keeps each value that can still be read,
+   * right or wrong, unless it is opened with `emptyIfDamaged`.
+   */
+  open(name: string, options?: { emptyIfDamaged: boolean }): KeyValues;
 }

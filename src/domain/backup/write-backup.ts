@@ -1,0 +1,26 @@
+import { checkInStatusOn } from '../check-ins';
+import { type Journal, type Moment, SCHEMA_VERSION } from '../journal';
+import { statTotals } from '../totals';
+import { BACKUP_TABLES } from './schema';
+
+/** `unreadable` is damaged text from a rescue: no import reads it, but a person can. */
+export function writeBackup(
+  journal: Journal,
+  { at, today }: Pick<Moment, 'at' | 'today'>,
+  unreadable?: string[]
+): string {
+  const statusOf = checkInStatusOn(journal, today);
+  return JSON.stringify({
+    schemaVersion: SCHEMA_VERSION,
+    exportedAt: at,
+    settings: { ...journal.settings, schemaVersion: SCHEMA_VERSION },
+    ...Object.fromEntries(
+      BACKUP_TABLES.map((name) => [name, journal[name].rows()])
+    ),
+    attempts: journal.attempts
+      .rows()
+      .map((attempt) => ({ ...attempt, checkInStatus: statusOf(attempt) })),
+    statTotals: statTotals(journal),
+    unreadable,
+  });
+}

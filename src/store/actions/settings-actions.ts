@@ -1,0 +1,34 @@
+import { withDevice, withSettings } from '@/domain/journal';
+import { type Settings } from '@/domain/model';
+
+import { type Core } from '../core';
+
+type Preferences = Omit<Settings, 'currentQuestId' | 'currentQuestSetAt'>;
+
+export type SettingsActions = {
+  changeSettings(change: Partial<Preferences>): boolean;
+  askToNotify(): Promise<void>;
+  acknowledgeLockScreen(): boolean;
+};
+
+export function settingsActions(core: Core): SettingsActions {
+  const { commit, services, state } = core;
+
+  async function askToNotify(): Promise<void> {
+    const permission = await services.notifier
+      .requestPermission()
+      .catch(() => 'denied' as const);
+    state.setState({ permission });
+  }
+
+  return {
+    changeSettings(change) {
+      const saved = commit((journal) => withSettings(journal, change));
+      if (saved && change.reminderTime) void askToNotify();
+      return saved;
+    },
+    askToNotify,
+    acknowledgeLockScreen: () =>
+      commit((journal) => withDevice(journal, { toldOfLockScreen: true })),
+  };
+}

@@ -1,0 +1,34 @@
+import { createContext, use } from 'react';
+import { useStore } from 'zustand';
+import { useShallow } from 'zustand/react/shallow';
+
+import { type LocalDate } from '@/domain/dates';
+import { type Journal, type Present } from '@/domain/journal';
+import { type Services } from '@/services/services';
+
+import { type Actions, type AppStore } from './app-store';
+import { type AppState } from './core';
+
+export const StoreContext = createContext<AppStore | null>(null);
+
+export function useAppStore(): AppStore {
+  const store = use(StoreContext);
+  if (!store) throw new Error('Screens must be rendered by start()');
+  return store;
+}
+
+export const useAppState = <Slice>(pick: (state: AppState) => Slice): Slice =>
+  useStore(useAppStore().state, pick);
+
+export const useActions = (): Actions => useAppStore().actions;
+
+export const useServices = (): Services => useAppStore().services;
+
+export const useJournal = (): Journal => useAppState((state) => state.journal);
+
+export const useToday = (): LocalDate => useAppState((state) => state.today);
+
+export const usePresent = (): Present =>
+  useAppState(
+    useShallow(({ journal, today, packs }) => ({ journal, today, packs }))
+  );

@@ -1,0 +1,46 @@
+import { SCHEMA_VERSION, TABLE_NAMES, type TableName } from '@/domain/journal';
+import { isRecord } from '@/domain/json';
+import { type Device, type Settings } from '@/domain/model';
+import { type Page } from '@/domain/table';
+
+export const COPY_NAMES = ['journal-a', 'journal-b'] as const;
+
+export const ROOT_KEY = 'root';
+
+/** The one value that a save replaces. Until it is written, new pages count for nothing. */
+export type Root = {
+  schemaVersion: number;
+  sequence: number;
+  settings: Settings;
+  device: Device;
+  pages: Record<TableName, number[]>;
+};
+
+/** A page's number is never given to other rows, so its key means the same in both copies. */
+export type StoredPage = { number: number; key: string };
+
+/** One state of the journal, as it lies in a copy. */
+export type Image = { root: string; pages: Map<Page<unknown>, StoredPage> };
+
+export const pageKey = (table: TableName, number: number): string =>
+  `${table}/${number}`;
+
+export const pageNumber = (key: string): number =>
+  Number(key.slice(key.indexOf('/') + 1)) || 0;
+
+export const isNewerRoot = (value: unknown): boolean =>
+  isRecord(value) && Number(value.schemaVersion) > SCHEMA_VERSION;
+
+/** Only the outline is checked: the app wrote the rest, and checking it would slow each start. */
+export function isRoot(value: unknown): value is Root {
+  if (!isRecord(value)) return false;
+  const { schemaVersion, sequence, settings, device, pages } = value;
+  return (
+    schemaVersion === SCHEMA_VERSION &&
+    typeof sequence === 'number' &&
+    isRecord(settings) &&
+    isRecord(device) &&
+    isRecord(pages) &&
+    TABLE_NAMES.every((name) => Array.isArray(pages[name]))
+  );
+}
