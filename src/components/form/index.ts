@@ -1,0 +1,3 @@
+export { DraftNotice } from './draft-notice';
+export { FormChoices, FormScale, FormText } from './form-fields';
+export { type DraftForm, useDraftForm } from './use-draft-form';

@@ -1,0 +1,72 @@
+import { LinearGradient } from 'expo-linear-gradient';
+import { createContext, type ReactNode, use } from 'react';
+import { View } from 'react-native';
+import { KeyboardStickyView } from 'react-native-keyboard-controller';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { colors, IconButton, Text } from '@/components/ui';
+
+import { goBack } from './navigation';
+import { useToast } from './toast';
+
+/** True for screens that the tab bar keeps clear of the home bar. */
+export const AboveTabBar = createContext(false);
+
+export type FrameProps = {
+  /** The words beside the back arrow. Without them there is no top bar. */
+  back?: string;
+  onBack?: () => void;
+  /** A button at the end of the top bar. */
+  action?: ReactNode;
+  /** Stays under the thumb and above the keyboard. */
+  footer?: ReactNode;
+};
+
+type Props = FrameProps & {
+  onFooterHeight?: (height: number) => void;
+  children: ReactNode;
+};
+
+export function Frame({
+  back,
+  onBack = goBack,
+  action,
+  footer,
+  onFooterHeight,
+  children,
+}: Props): ReactNode {
+  const insets = useSafeAreaInsets();
+  const isTab = use(AboveTabBar);
+  const homeBar = isTab ? 0 : insets.bottom;
+  const toast = useToast();
+  return (
+    <LinearGradient
+      colors={[colors.dusk, colors.night]}
+      style={{ flex: 1, paddingTop: insets.top, paddingBottom: homeBar }}
+    >
+      {back !== undefined && (
+        <View className="flex-row items-center px-1 pt-2">
+          <IconButton name="arrow-left" label="Back" onPress={onBack} />
+          <Text tone="muted" numberOfLines={1} className="flex-1 pr-3">
+            {back}
+          </Text>
+          {action}
+        </View>
+      )}
+      <View className="flex-1">{children}</View>
+      {(footer ?? toast) && (
+        <KeyboardStickyView enabled={!isTab} offset={{ opened: homeBar }}>
+          <View
+            className="gap-2 bg-night px-4 pb-3 pt-2"
+            onLayout={(event) =>
+              onFooterHeight?.(event.nativeEvent.layout.height)
+            }
+          >
+            {toast}
+            {footer}
+          </View>
+        </KeyboardStickyView>
+      )}
+    </LinearGradient>
+  );
+}

@@ -1,0 +1,8 @@
+export { DeadEndScreen, NotFoundScreen } from './dead-end-screen';
+export { AboveTabBar } from './frame';
+export { ListScreen } from './list-screen';
+export { goBack, goToToday, pathTo } from './navigation';
+export { Reveal, Screen } from './screen';
+export { SectionedScreen } from './sectioned-screen';
+export { TabTitle } from './tab-title';
+export { useLastSeen } from './use-last-seen';

@@ -1,0 +1,59 @@
+import { FlashList } from '@shopify/flash-list';
+import { type ComponentType, type ReactNode, useCallback } from 'react';
+import { View } from 'react-native';
+
+import { Frame, type FrameProps } from './frame';
+
+type Props<Item> = FrameProps & {
+  items: readonly Item[];
+  Row: ComponentType<{ item: Item }>;
+  /** Shown in place of the rows when there are none. */
+  empty?: ReactNode;
+  onEndReached?: () => void;
+  /** Scrolls away above the rows. */
+  children: ReactNode;
+};
+
+// New rows arrive at the top, where they should be seen.
+const FROM_THE_TOP = { disabled: true };
+
+const idOf = (item: { id: string }): string => item.id;
+
+/** A screen whose rows are virtualised. */
+export function ListScreen<Item extends { id: string }>({
+  items,
+  Row,
+  empty,
+  onEndReached,
+  children,
+  ...frame
+}: Props<Item>): ReactNode {
+  const renderItem = useCallback(
+    ({ item }: { item: Item }) => (
+      <View className="px-4 pb-2.5">
+        <Row item={item} />
+      </View>
+    ),
+    [Row]
+  );
+  return (
+    <Frame {...frame}>
+      <FlashList
+        data={items}
+        keyExtractor={idOf}
+        renderItem={renderItem}
+        onEndReached={onEndReached}
+        onEndReachedThreshold={1}
+        maintainVisibleContentPosition={FROM_THE_TOP}
+        keyboardShouldPersistTaps="handled"
+        automaticallyAdjustKeyboardInsets
+        ListHeaderComponent={
+          <View className="gap-3 px-4 pb-3 pt-2">
+            {children}
+            {items.length === 0 && empty}
+          </View>
+        }
+      />
+    </Frame>
+  );
+}

@@ -1,0 +1,25 @@
+import { router } from 'expo-router';
+
+type Kind =
+  | 'attempt'
+  | 'day'
+  | 'entry'
+  | 'journal'
+  | 'journey'
+  | 'pack'
+  | 'quest'
+  | 'rehearse';
+
+/** An id from a backup can hold any character. */
+export const pathTo = (kind: Kind, id: string): string =>
+  `/${kind}/${encodeURIComponent(id)}`;
+
+export function goToToday(): void {
+  router.dismissTo('/');
+}
+
+/** A screen opened by a link may have nothing behind it. */
+export function goBack(): void {
+  if (router.canGoBack()) router.back();
+  else router.replace('/');
+}

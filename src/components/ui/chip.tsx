@@ -1,0 +1,37 @@
+import { type ReactNode } from 'react';
+import { Pressable, type PressableProps } from 'react-native';
+import { tv } from 'tailwind-variants';
+
+import { Icon, type IconName } from './icon';
+import { Text } from './text';
+
+const chip = tv({
+  base: 'min-h-11 max-w-full flex-row items-center gap-1.5 rounded-3xl border border-line px-3.5 py-1.5 active:opacity-70',
+  variants: {
+    accent: { feared: 'border-feared', happened: 'border-happened bg-input' },
+  },
+});
+
+type Props = Omit<PressableProps, 'children'> & {
+  label: string;
+  accent?: 'feared' | 'happened';
+  leading?: IconName;
+  trailing?: IconName;
+};
+
+export function Chip({
+  label,
+  accent,
+  leading,
+  trailing,
+  className,
+  ...props
+}: Props): ReactNode {
+  return (
+    <Pressable role="button" className={chip({ accent, className })} {...props}>
+      {leading && <Icon name={leading} color={accent ?? 'muted'} size={15} />}
+      <Text className="shrink">{label}</Text>
+      {trailing && <Icon name={trailing} size={15} />}
+    </Pressable>
+  );
+}
