@@ -92,7 +92,7 @@ export function createCore(services: Services): Core {
       return fail(SAVE_FAILED);
     }
     hasUnstoredNotes = false;
-    state.setState({ journal, today, condition: 'whole' });
+    state.setState({ journal, today, condition: 'whole', notice: null });
     return true;
   }
 

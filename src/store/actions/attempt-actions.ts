@@ -67,7 +67,6 @@ export function attemptActions(core: Core): AttemptActions {
       state.setState(({ journal, justLoggedIds }) => ({
         reward: rewardFor(findAttempt(journal, id)!, before, journal),
         justLoggedIds: [...justLoggedIds, id],
-        notice: null,
       }));
       return true;
     },

@@ -1,0 +1,1 @@
+export { ShowMyQuestScreen as default } from '@/features/shortcuts';

@@ -1,0 +1,1 @@
+export { EditAttemptScreen as default } from '@/features/attempt';

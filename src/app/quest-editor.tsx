@@ -1,0 +1,1 @@
+export { QuestEditorScreen as default } from '@/features/quest-editor';

@@ -1,0 +1,21 @@
+import { type DraftForm } from '@/components/form';
+import { type AttemptForm, type AttemptFormInput } from '@/domain/forms';
+import { type Account } from '@/domain/model';
+
+export type AttemptDraft = DraftForm<AttemptFormInput, AttemptForm>;
+export type AttemptFormApi = AttemptDraft['form'];
+
+/** The form filled with what is known so far. No rating is ever preselected. */
+export const formFrom = (
+  known: Partial<Account> = {},
+  note: string = ''
+): AttemptFormInput => ({
+  fearText: known.fearText ?? '',
+  fearLevel: known.fearLevel ?? null,
+  outcome: known.outcome ?? null,
+  fearCameTrue: known.fearCameTrue ?? null,
+  actualDiscomfort: known.actualDiscomfort ?? null,
+  actualText: known.actualText ?? '',
+  note,
+  date: null,
+});

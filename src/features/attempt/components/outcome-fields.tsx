@@ -1,0 +1,72 @@
+import { type ReactNode, useState } from 'react';
+import { useWatch } from 'react-hook-form';
+
+import { FormChoices, FormScale, FormText } from '@/components/form';
+import { Button, Note, optionsOf } from '@/components/ui';
+import { OUTCOME_HINT, OUTCOME_LABELS, VERDICT_LABELS } from '@/domain/labels';
+import { OUTCOMES, VERDICTS } from '@/domain/model';
+
+import { type AttemptFormApi } from '../attempt-form';
+
+export function OutcomeFields({ form }: { form: AttemptFormApi }): ReactNode {
+  const { control } = form;
+  const outcome = useWatch({ control, name: 'outcome' });
+  const [hasNote, setHasNote] = useState(form.getValues('note') !== '');
+  return (
+    <>
+      <FormChoices
+        control={control}
+        name="outcome"
+        label="Outcome"
+        hint={OUTCOME_HINT}
+        options={optionsOf(OUTCOMES, OUTCOME_LABELS)}
+      />
+      {outcome === 'didnt_happen' ? (
+        <Note icon="heart">
+          {
+            "That's all right. Naming the fear was a step, and the day still gets its stamp."
+          }
+        </Note>
+      ) : (
+        <>
+          <FormChoices
+            control={control}
+            name="fearCameTrue"
+            label="Did what you feared happen?"
+            optional
+            options={optionsOf(VERDICTS, VERDICT_LABELS)}
+          />
+          <FormScale
+            control={control}
+            name="actualDiscomfort"
+            label="Actual discomfort"
+            ends={['none', 'unbearable']}
+          />
+        </>
+      )}
+      <FormText
+        control={control}
+        name="actualText"
+        label="What actually happened"
+        optional
+      />
+      {hasNote ? (
+        <FormText
+          control={control}
+          name="note"
+          label="Journal note"
+          placeholder="What do you want to remember?"
+          optional
+        />
+      ) : (
+        <Button
+          variant="link"
+          icon="edit-3"
+          label="Add a journal note"
+          className="self-start"
+          onPress={() => setHasNote(true)}
+        />
+      )}
+    </>
+  );
+}

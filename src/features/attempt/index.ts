@@ -1,0 +1,2 @@
+export { AttemptScreen } from './screens/attempt-screen';
+export { EditAttemptScreen } from './screens/edit-attempt-screen';

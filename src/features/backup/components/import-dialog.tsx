@@ -1,0 +1,58 @@
+import { type ReactNode } from 'react';
+
+import { Button, Dialog, Text } from '@/components/ui';
+import { type BackupReading } from '@/domain/backup/read-backup';
+import { dateOf, formatDate } from '@/domain/dates';
+import { useActions, useAppState, useJournal } from '@/store/hooks';
+
+import { CountTable } from './count-table';
+import { ExportButton } from './export-button';
+
+type Props = { reading: BackupReading; onClose: () => void };
+
+export function ImportDialog({ reading, onClose }: Props): ReactNode {
+  const { importBackup, readableJournal } = useActions();
+  const isWhole = useAppState((state) => state.condition === 'whole');
+  const hasNothingToLose = !useJournal().settings.onboarded && isWhole;
+
+  if (reading.status !== 'valid') {
+    const [title, cause] =
+      reading.status === 'newer'
+        ? [
+            'Update Daresay to open this backup',
+            'It was made by a newer version of the app.',
+          ]
+        : ["This file isn't a valid backup", reading.cause];
+    return (
+      <Dialog title={title} closeLabel="Close" onClose={onClose}>
+        <Text>{cause}</Text>
+        <Text tone="muted">Nothing on this phone has changed.</Text>
+      </Dialog>
+    );
+  }
+
+  const { backup } = reading;
+
+  function confirm(): void {
+    onClose();
+    importBackup(backup);
+  }
+
+  return (
+    <Dialog
+      title="Use this backup?"
+      onClose={onClose}
+      action={<Button label="Replace my data" onPress={confirm} />}
+    >
+      <Text tone="muted">
+        {`It was made on ${formatDate(dateOf(backup.exportedAt), 'full')}, and takes the place of everything in the app now.`}
+      </Text>
+      <CountTable
+        columns={{ 'This phone': readableJournal(), Backup: backup.tables }}
+      />
+      {!hasNothingToLose && (
+        <ExportButton label="Export first" onFailure={onClose} />
+      )}
+    </Dialog>
+  );
+}

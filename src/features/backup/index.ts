@@ -1,0 +1,4 @@
+export { DeleteAllDialog } from './components/delete-all-dialog';
+export { useImport } from './hooks/use-import';
+export { RecoveryScreen } from './screens/recovery-screen';
+export { RenderErrorScreen } from './screens/render-error-screen';

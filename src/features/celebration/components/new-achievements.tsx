@@ -1,0 +1,25 @@
+import { type ReactNode } from 'react';
+
+import { Card, Eyebrow, Note, Text } from '@/components/ui';
+import { type AchievementRule } from '@/domain/achievements';
+
+export function NewAchievements({
+  earned,
+}: {
+  earned: AchievementRule[];
+}): ReactNode {
+  if (earned.length === 0) return null;
+  return (
+    <Card edge="earned">
+      <Eyebrow>
+        {earned.length === 1 ? 'New achievement' : 'New achievements'}
+      </Eyebrow>
+      {earned.map(({ id, title, how }) => (
+        <Note key={id} icon="award" tone="earned">
+          <Text variant="label">{`${title}. `}</Text>
+          <Text tone="muted">{how}</Text>
+        </Note>
+      ))}
+    </Card>
+  );
+}

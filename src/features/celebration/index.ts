@@ -1,0 +1,1 @@
+export { CelebrationScreen } from './screens/celebration-screen';

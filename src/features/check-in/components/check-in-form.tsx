@@ -1,0 +1,92 @@
+import { type ReactNode } from 'react';
+
+import {
+  DraftNotice,
+  FormScale,
+  FormText,
+  useDraftForm,
+} from '@/components/form';
+import { goToToday, Screen } from '@/components/screen';
+import {
+  Button,
+  Card,
+  Eyebrow,
+  Pill,
+  Spread,
+  Text,
+  Title,
+} from '@/components/ui';
+import { nameDay } from '@/domain/dates';
+import { happened } from '@/domain/evidence';
+import { checkInForm } from '@/domain/forms';
+import { OUTCOME_LABELS } from '@/domain/labels';
+import { type Attempt } from '@/domain/model';
+import { GapBars, Quote } from '@/features/evidence';
+import { useActions, useToday } from '@/store/hooks';
+
+type Props = { attempt: Attempt; heading: string; onSaved: () => void };
+
+export function CheckInForm({ attempt, heading, onSaved }: Props): ReactNode {
+  const { checkIn, putOffCheckIn } = useActions();
+  const today = useToday();
+  const draft = useDraftForm(`check-in/${attempt.id}`, checkInForm, {
+    rating: null,
+    text: '',
+  });
+  const { control } = draft.form;
+  const save = (): void =>
+    draft.submit((form) => checkIn(attempt.id, form), onSaved);
+
+  return (
+    <Screen
+      back={heading}
+      action={
+        <Button
+          variant="link"
+          label="Not now"
+          className="px-3"
+          onPress={() => putOffCheckIn() && goToToday()}
+        />
+      }
+      footer={<Button label="Save" onPress={save} />}
+    >
+      <Title>Looking back, how do you see it now?</Title>
+      <Card>
+        <Spread>
+          <Eyebrow>{nameDay(attempt.date, today)}</Eyebrow>
+          <Pill label={OUTCOME_LABELS[attempt.outcome]} />
+        </Spread>
+        <Text variant="display">{attempt.questTitle}</Text>
+        <Quote lead="You feared" tone="feared" words={attempt.fearText} />
+        <Quote
+          lead="What happened"
+          tone="happened"
+          words={attempt.actualText}
+        />
+        {!attempt.needsCompletion && <GapBars attempt={attempt} />}
+      </Card>
+      <DraftNotice draft={draft} />
+      {happened(attempt) ? (
+        <FormScale
+          control={control}
+          name="rating"
+          label="Discomfort now"
+          ends={['none', 'unbearable']}
+        />
+      ) : (
+        <FormScale
+          control={control}
+          name="rating"
+          label="How daunting is it now?"
+          ends={['not at all', 'overwhelming']}
+        />
+      )}
+      <FormText
+        control={control}
+        name="text"
+        label="How you see it now"
+        optional
+      />
+    </Screen>
+  );
+}

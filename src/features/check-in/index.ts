@@ -1,0 +1,2 @@
+export { CheckInBanner } from './components/check-in-banner';
+export { CheckInScreen } from './screens/check-in-screen';

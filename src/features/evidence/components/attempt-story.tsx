@@ -1,0 +1,53 @@
+import { type ReactNode } from 'react';
+
+import { Caption, Card, Eyebrow, Text, type Tone } from '@/components/ui';
+import { noteOf } from '@/domain/entries';
+import { VERDICT_LABELS } from '@/domain/labels';
+import { type Attempt } from '@/domain/model';
+import { useJournal } from '@/store/hooks';
+
+import { GapBars } from './gap-bars';
+
+type PartProps = { label: string; tone: Tone; words?: string; aside?: string };
+
+function Part({ label, tone, words, aside }: PartProps): ReactNode {
+  if (!words && !aside) return null;
+  return (
+    <Card>
+      <Eyebrow tone={tone}>{label}</Eyebrow>
+      {words ? <Text selectable>{words}</Text> : null}
+      {aside ? <Caption>{aside}</Caption> : null}
+    </Card>
+  );
+}
+
+/** What was feared, what happened and how it looks since. */
+export function AttemptStory({ attempt }: { attempt: Attempt }): ReactNode {
+  const journal = useJournal();
+  const checkIn = journal.checkIns.get(attempt.id);
+  const verdict = attempt.fearCameTrue
+    ? `Did what you feared happen? ${VERDICT_LABELS[attempt.fearCameTrue]}.`
+    : undefined;
+  return (
+    <>
+      {(!attempt.needsCompletion || checkIn) && (
+        <Card>
+          <GapBars attempt={attempt} lookingBack={checkIn?.rating} />
+        </Card>
+      )}
+      <Part label="You feared" tone="feared" words={attempt.fearText} />
+      <Part
+        label="What happened"
+        tone="happened"
+        words={attempt.actualText}
+        aside={verdict}
+      />
+      <Part label="Looking back" tone="cream" words={checkIn?.text} />
+      <Part
+        label="Journal note"
+        tone="muted"
+        words={noteOf(journal, attempt.id)?.body}
+      />
+    </>
+  );
+}

@@ -1,0 +1,25 @@
+import { router } from 'expo-router';
+import { type ReactNode } from 'react';
+
+import { pathTo } from '@/components/screen';
+import { Caption, LinkCard, Pill, Spread, Text } from '@/components/ui';
+import { nameMoment } from '@/domain/dates';
+import { MOOD_LABELS } from '@/domain/labels';
+import { type JournalEntry } from '@/domain/model';
+import { useToday } from '@/store/hooks';
+
+export function EntryRow({ item: entry }: { item: JournalEntry }): ReactNode {
+  const when = nameMoment(entry.createdAt, useToday());
+  return (
+    <LinkCard
+      trailing={null}
+      onPress={() => router.navigate(pathTo('journal', entry.id))}
+    >
+      <Spread>
+        <Caption>{entry.attemptId ? `${when} · On an attempt` : when}</Caption>
+        {entry.mood !== null && <Pill label={MOOD_LABELS[entry.mood]} />}
+      </Spread>
+      <Text numberOfLines={4}>{entry.body}</Text>
+    </LinkCard>
+  );
+}

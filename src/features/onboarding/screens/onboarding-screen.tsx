@@ -1,0 +1,45 @@
+import { type ReactNode, useState } from 'react';
+import { View } from 'react-native';
+
+import { Screen } from '@/components/screen';
+import { Button, Note, Text, Title } from '@/components/ui';
+import { DifficultySetting, ReminderField } from '@/features/settings';
+import { useActions } from '@/store/hooks';
+
+import { Carousel } from '../components/carousel';
+import { RestoreButton } from '../components/restore-button';
+
+export function OnboardingScreen(): ReactNode {
+  const { changeSettings } = useActions();
+  const [hasReadCards, setHasReadCards] = useState(false);
+  if (!hasReadCards) return <Carousel onDone={() => setHasReadCards(true)} />;
+  return (
+    <Screen
+      back="Daresay"
+      onBack={() => setHasReadCards(false)}
+      footer={
+        <View>
+          <Button
+            label="Begin"
+            onPress={() => changeSettings({ onboarded: true })}
+          />
+          <RestoreButton />
+        </View>
+      }
+    >
+      <Title>Where would you like to start?</Title>
+      <Text tone="muted">
+        Small is fine, and a reminder is optional. You can change both in
+        Settings.
+      </Text>
+      <DifficultySetting />
+      <View>
+        <ReminderField />
+      </View>
+      <Note icon="lock">
+        Your journal stays on this phone and is in no cloud backup. To keep a
+        copy, export one from Settings now and then.
+      </Note>
+    </Screen>
+  );
+}

@@ -1,0 +1,6 @@
+import { formatMean, gapWord } from '@/domain/evidence';
+
+export const describeGap = (gap: number): string =>
+  gap === 0
+    ? 'about as hard as feared'
+    : `${formatMean(Math.abs(gap))} ${gapWord(gap)} than feared`;

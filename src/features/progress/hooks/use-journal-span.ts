@@ -1,0 +1,12 @@
+import { type LocalDate } from '@/domain/dates';
+import { usePresent } from '@/store/hooks';
+
+/** The dates worth paging through. After travel, a stamp can lie ahead of today. */
+export function useJournalSpan(): { from: LocalDate; to: LocalDate } {
+  const { journal, today } = usePresent();
+  const { first, last } = journal.stamps;
+  return {
+    from: first && first.date < today ? first.date : today,
+    to: last && last.date > today ? last.date : today,
+  };
+}

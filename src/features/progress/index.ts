@@ -1,0 +1,3 @@
+export { DayScreen } from './screens/day-screen';
+export { ProgressScreen } from './screens/progress-screen';
+export { WeekScreen } from './screens/week-screen';

@@ -1,0 +1,1 @@
+export { StoreScreen } from './screens/store-screen';

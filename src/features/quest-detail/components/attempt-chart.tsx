@@ -1,0 +1,95 @@
+import { type ReactNode } from 'react';
+import { View } from 'react-native';
+import Svg, { Circle, G, Line, Text as SvgText } from 'react-native-svg';
+
+import { Caption, Card, colors, Eyebrow, Spread } from '@/components/ui';
+import { isRated } from '@/domain/evidence';
+import { plural } from '@/domain/labels';
+import { type Attempt } from '@/domain/model';
+
+const MOST_POINTS = 12;
+const HEIGHT = 136;
+
+const y = (rating: number): number => 8 + (10 - rating) * 12;
+
+type SeriesProps = { ratings: number[]; color: string; isHollow?: boolean };
+
+function Series({ ratings, color, isHollow }: SeriesProps): ReactNode {
+  const last = ratings.length - 1;
+  const x = (i: number, nudge: number = 0): string =>
+    `${(last === 0 ? 50 : 9 + (82 * i) / last) + nudge}%`;
+  return (
+    <G>
+      {ratings.slice(1).map((rating, i) => (
+        <Line
+          key={i}
+          x1={x(i)}
+          y1={y(ratings[i]!)}
+          x2={x(i + 1)}
+          y2={y(rating)}
+          stroke={color}
+          strokeWidth={2}
+        />
+      ))}
+      {ratings.map((rating, i) => (
+        <Circle
+          key={i}
+          cx={x(i)}
+          cy={y(rating)}
+          r={isHollow ? 5.5 : 3.5}
+          fill={isHollow ? colors.quiet : color}
+          stroke={color}
+          strokeWidth={2}
+        />
+      ))}
+      {[...new Set([0, last])].map((i) => (
+        <SvgText
+          key={i}
+          x={x(i, i === last ? 6 : -6)}
+          y={y(ratings[i]!) + 4.5}
+          fill={color}
+          fontFamily="SourceSans3_400Regular"
+          fontSize={14}
+          textAnchor="middle"
+        >
+          {ratings[i]}
+        </SvgText>
+      ))}
+    </G>
+  );
+}
+
+/** Fear against discomfort over a quest's attempts, oldest first. */
+export function AttemptChart({ attempts }: { attempts: Attempt[] }): ReactNode {
+  const rated = attempts.filter(isRated);
+  const shown = rated.slice(-MOST_POINTS);
+  if (shown.length === 0) return null;
+
+  const feared = shown.map((attempt) => attempt.fearLevel);
+  const felt = shown.map((attempt) => attempt.actualDiscomfort);
+  const title = `Your ${rated.length > shown.length ? 'last ' : ''}${plural(shown.length, 'attempt')}`;
+  return (
+    <Card
+      accessible
+      role="img"
+      aria-label={`${title}, oldest first. You feared ${feared.join(', ')}. You felt ${felt.join(', ')}.`}
+    >
+      <Spread>
+        <Eyebrow>{title}</Eyebrow>
+        <View className="flex-row items-center gap-1">
+          <View className="size-2.5 rounded-full border-2 border-feared" />
+          <Caption tone="feared">feared</Caption>
+          <View className="ml-2 size-2 rounded-full bg-happened" />
+          <Caption tone="happened">felt</Caption>
+        </View>
+      </Spread>
+      <Svg width="100%" height={HEIGHT}>
+        <Series ratings={feared} color={colors.feared} isHollow />
+        <Series ratings={felt} color={colors.happened} />
+      </Svg>
+      {shown.length === 1 && (
+        <Caption>Repeat it some time, and see which way the line goes.</Caption>
+      )}
+    </Card>
+  );
+}

@@ -1,0 +1,1 @@
+export { QuestDetailScreen } from './screens/quest-detail-screen';

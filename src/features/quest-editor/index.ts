@@ -1,0 +1,1 @@
+export { QuestEditorScreen } from './screens/quest-editor-screen';

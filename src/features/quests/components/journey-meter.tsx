@@ -1,0 +1,22 @@
+import { type ReactNode } from 'react';
+import { View } from 'react-native';
+
+import { Caption, Meter } from '@/components/ui';
+import { journeyProgress } from '@/domain/journeys';
+import { type Journey } from '@/domain/model';
+import { useJournal } from '@/store/hooks';
+
+export function JourneyMeter({ journey }: { journey: Journey }): ReactNode {
+  const finished = journeyProgress(useJournal(), journey).finishedIds.length;
+  const steps = journey.questIds.length;
+  return (
+    <View className="mt-1 flex-row items-center gap-3">
+      <Meter
+        label="Steps finished"
+        share={finished / steps}
+        className="flex-1"
+      />
+      <Caption>{`${finished} of ${steps} steps`}</Caption>
+    </View>
+  );
+}

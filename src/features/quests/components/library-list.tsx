@@ -1,0 +1,76 @@
+import { type ReactNode, useMemo, useState } from 'react';
+import { View } from 'react-native';
+
+import { ListScreen } from '@/components/screen';
+import { Button, EmptyState, Filter, Input, optionsOf } from '@/components/ui';
+import { CATEGORY_LABELS, STAT_LABELS } from '@/domain/labels';
+import { searchLibrary, WHOLE_LIBRARY } from '@/domain/library';
+import { CATEGORIES, DIFFICULTIES, STATS } from '@/domain/model';
+import { usePresent } from '@/store/hooks';
+
+import { QuestRow } from './quest-row';
+
+export function LibraryList({ header }: { header: ReactNode }): ReactNode {
+  const present = usePresent();
+  const [filter, setFilter] = useState(WHOLE_LIBRARY);
+  const quests = useMemo(
+    () => searchLibrary(present, filter),
+    [present, filter]
+  );
+  return (
+    <ListScreen
+      items={quests}
+      Row={QuestRow}
+      empty={
+        <EmptyState
+          icon="search"
+          title="No quests match"
+          body="Try fewer words or filters, or write a quest of your own."
+        >
+          <Button
+            variant="outline"
+            label="Clear search and filters"
+            onPress={() => setFilter(WHOLE_LIBRARY)}
+          />
+        </EmptyState>
+      }
+    >
+      {header}
+      <Input
+        label="Search quests"
+        placeholder="Search quests"
+        returnKeyType="search"
+        autoCorrect={false}
+        clearButtonMode="while-editing"
+        value={filter.search}
+        onChangeText={(search) => setFilter({ ...filter, search })}
+      />
+      <View className="flex-row flex-wrap gap-2">
+        <Filter
+          label="Category"
+          all="All categories"
+          options={optionsOf(CATEGORIES, CATEGORY_LABELS)}
+          value={filter.category}
+          onChange={(category) => setFilter({ ...filter, category })}
+        />
+        <Filter
+          label="Stat"
+          all="All stats"
+          options={optionsOf(STATS, STAT_LABELS)}
+          value={filter.stat}
+          onChange={(stat) => setFilter({ ...filter, stat })}
+        />
+        <Filter
+          label="Difficulty"
+          all="Any difficulty"
+          options={DIFFICULTIES.map((value) => ({
+            value,
+            label: `Difficulty ${value}`,
+          }))}
+          value={filter.difficulty}
+          onChange={(difficulty) => setFilter({ ...filter, difficulty })}
+        />
+      </View>
+    </ListScreen>
+  );
+}

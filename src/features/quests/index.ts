@@ -1,0 +1,11 @@
+export { DifficultyMark } from './components/difficulty-mark';
+export { DifficultyPicker } from './components/difficulty-picker';
+export { LockScreenNotice } from './components/lock-screen-notice';
+export { QuestGate } from './components/quest-gate';
+export { QuestRow } from './components/quest-row';
+export { RetryNotice } from './components/retry-notice';
+export { ScriptCard } from './components/script-card';
+export { useMakeSmaller } from './hooks/use-make-smaller';
+export { JourneyScreen } from './screens/journey-screen';
+export { PackScreen } from './screens/pack-screen';
+export { QuestsScreen } from './screens/quests-screen';

@@ -1,0 +1,4 @@
+export { DifficultySetting } from './components/difficulty-setting';
+export { ReminderField } from './components/reminder-field';
+export { DISCLAIMER } from './disclaimer';
+export { SettingsScreen } from './screens/settings-screen';

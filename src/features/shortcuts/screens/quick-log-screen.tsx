@@ -1,0 +1,87 @@
+import { useLocalSearchParams } from 'expo-router';
+import { type ReactNode, useState } from 'react';
+
+import {
+  goToToday,
+  NotFoundScreen,
+  Screen,
+  useLastSeen,
+} from '@/components/screen';
+import {
+  Button,
+  Card,
+  Choices,
+  Field,
+  optionsOf,
+  Text,
+  Title,
+} from '@/components/ui';
+import { currentQuest } from '@/domain/current-quest';
+import { OUTCOME_HINT, OUTCOME_LABELS } from '@/domain/labels';
+import { type Outcome, OUTCOMES, type Quest } from '@/domain/model';
+import { QuestGate } from '@/features/quests';
+import { useActions, usePresent, useServices } from '@/store/hooks';
+
+import { NoCurrentQuest } from '../components/no-current-quest';
+
+type Props = { quest: Quest; suggested: Outcome | null };
+
+function Confirmation({ quest, suggested }: Props): ReactNode {
+  const { quickLog, tell } = useActions();
+  const { newId } = useServices();
+  // One id for the screen, so that a double tap is one record delivered twice.
+  const [id] = useState(() => newId());
+  const [outcome, setOutcome] = useState(suggested);
+
+  function log(): void {
+    if (!outcome || !quickLog({ id, questId: quest.id, outcome })) return;
+    tell("Logged. Add the details whenever you're ready.");
+    goToToday();
+  }
+
+  return (
+    <Screen
+      back="Log attempt"
+      footer={
+        <Button label="Log it" disabled={outcome === null} onPress={log} />
+      }
+    >
+      <Title>Log this attempt?</Title>
+      <Card edge="earned">
+        <Text variant="display">{quest.title}</Text>
+      </Card>
+      <Field label="Outcome" hint={OUTCOME_HINT}>
+        <Choices
+          label="Outcome"
+          options={optionsOf(OUTCOMES, OUTCOME_LABELS)}
+          value={outcome}
+          onChange={setOutcome}
+        />
+      </Field>
+      <Text tone="muted">
+        The outcome is enough for now. The rest can wait.
+      </Text>
+    </Screen>
+  );
+}
+
+/** Any app can fire a link, so this only ever asks. */
+export function QuickLogScreen(): ReactNode {
+  const params = useLocalSearchParams<{ quest?: string; outcome?: string }>();
+  const currentId = useLastSeen(currentQuest(usePresent())?.id);
+  const questId = params.quest ?? currentId;
+  const outcome = OUTCOMES.find((each) => each === params.outcome) ?? null;
+  if (params.outcome !== undefined && !outcome) return <NotFoundScreen />;
+  if (questId === undefined) return <NoCurrentQuest />;
+  return (
+    <QuestGate id={questId}>
+      {(quest) => (
+        <Confirmation
+          key={`${questId} ${outcome}`}
+          quest={quest}
+          suggested={outcome}
+        />
+      )}
+    </QuestGate>
+  );
+}

@@ -1,0 +1,17 @@
+import { Redirect } from 'expo-router';
+import { type ReactNode } from 'react';
+
+import { pathTo } from '@/components/screen';
+import { currentQuest } from '@/domain/current-quest';
+import { usePresent } from '@/store/hooks';
+
+import { NoCurrentQuest } from '../components/no-current-quest';
+
+export function ShowMyQuestScreen(): ReactNode {
+  const quest = currentQuest(usePresent());
+  return quest ? (
+    <Redirect href={pathTo('quest', quest.id)} />
+  ) : (
+    <NoCurrentQuest />
+  );
+}

@@ -1,0 +1,33 @@
+import { router } from 'expo-router';
+import { type ReactNode } from 'react';
+import { Pressable, View } from 'react-native';
+
+import { Spread, Stamp, Text, Title } from '@/components/ui';
+import { formatDate } from '@/domain/dates';
+import { plural } from '@/domain/labels';
+import { usePresent } from '@/store/hooks';
+
+import { Horizon } from './horizon';
+
+export function TodayHeader(): ReactNode {
+  const { journal, today } = usePresent();
+  const count = journal.stamps.size;
+  return (
+    <Spread className="pb-3 pt-3 roomy:pb-6">
+      <Horizon />
+      <View className="max-w-full">
+        <Text tone="muted">{formatDate(today, 'weekday')}</Text>
+        <Title>Today</Title>
+      </View>
+      <Pressable
+        role="button"
+        aria-label={plural(count, 'stamp')}
+        onPress={() => router.navigate('/progress')}
+        className="min-h-11 flex-row items-center gap-2 active:opacity-70"
+      >
+        <Stamp size={40} figure={count} isBlank={count === 0} />
+        <Text variant="label">{count === 1 ? 'stamp' : 'stamps'}</Text>
+      </Pressable>
+    </Spread>
+  );
+}

@@ -1,0 +1,36 @@
+import { planReminders } from '@/domain/reminders';
+import { type AppStore } from '@/store/app-store';
+import { inTurn } from '@/store/in-turn';
+
+/** Makes what the system has scheduled match the plan. */
+export function reminderSync(store: AppStore): () => Promise<void> {
+  const { notifier, clock } = store.services;
+  // Empty at start, so each launch schedules anew for the zone that it finds.
+  const scheduledFor = new Map<string, number>();
+
+  return inTurn(async () => {
+    const permission = await notifier.getPermission();
+    store.state.setState({ permission });
+    const existing = await notifier.scheduledIds();
+
+    const { journal, condition } = store.state.getState();
+    if (condition !== 'whole') return;
+    const plan =
+      permission === 'granted' ? planReminders(journal, clock.now()) : [];
+
+    await Promise.allSettled([
+      ...existing
+        .filter((id) => !plan.some((reminder) => reminder.id === id))
+        .map((id) => notifier.cancel(id)),
+      ...plan
+        .filter(
+          ({ id, time }) =>
+            !existing.includes(id) || scheduledFor.get(id) !== time.getTime()
+        )
+        .map(async ({ id, time, text }) => {
+          await notifier.schedule(id, time, text);
+          scheduledFor.set(id, time.getTime());
+        }),
+    ]);
+  });
+}

@@ -1,0 +1,60 @@
+import { type AppStore } from '@/store/app-store';
+
+import { watchMidnight } from './midnight';
+import { expireNotices } from './notice-timer';
+import { reminderSync } from './reminder-sync';
+import { snapshotSync } from './snapshot-sync';
+
+// Long enough for the tap that caused a change to be painted first.
+const SETTLE_MS = 100;
+
+/** Starts all that follows the store and the phone. Returns the way to stop. */
+export function startEffects(store: AppStore): () => void {
+  const { actions, services, state } = store;
+  const reminders = reminderSync(store);
+  const snapshot = snapshotSync(store);
+  let timer: ReturnType<typeof setTimeout> | undefined;
+
+  function catchUp(): void {
+    clearTimeout(timer);
+    actions.secure();
+    void actions.drainInbox();
+    void reminders();
+    void snapshot.publish();
+  }
+
+  function catchUpSoon(): void {
+    clearTimeout(timer);
+    timer = setTimeout(catchUp, SETTLE_MS);
+  }
+
+  function arrive(): void {
+    actions.beginVisit();
+    snapshot.forget();
+    void actions.refreshPurchases();
+    catchUpSoon();
+  }
+
+  const stops = [
+    () => clearTimeout(timer),
+    watchMidnight(store),
+    expireNotices(store),
+    services.billing.onReport(actions.takeStoreReport),
+    services.glance.onInbox(() => void actions.drainInbox().then(catchUp)),
+    // Timers stop in the background, so what is waiting runs on the way out.
+    services.lifecycle.onChange((inFront) => (inFront ? arrive() : catchUp())),
+    state.subscribe((now, before) => {
+      if (
+        now.journal !== before.journal ||
+        now.packs !== before.packs ||
+        now.permission !== before.permission
+      ) {
+        catchUpSoon();
+      }
+      // Android shows its ongoing notification only once it is allowed to.
+      if (now.permission !== before.permission) snapshot.forget();
+    }),
+  ];
+  arrive();
+  return () => stops.forEach((stop) => stop());
+}

@@ -1,0 +1,37 @@
+import '../../global.css';
+
+import { registerRootComponent } from 'expo';
+import { ExpoRoot } from 'expo-router';
+import { preventAutoHideAsync } from 'expo-splash-screen';
+import { type ReactNode, useEffect, useState } from 'react';
+import { KeyboardProvider } from 'react-native-keyboard-controller';
+
+import { type Services } from '@/services/services';
+import { createAppStore } from '@/store/app-store';
+import { StoreContext } from '@/store/hooks';
+
+import { startEffects } from './effects/start-effects';
+import { PrivacyCover } from './privacy-cover';
+import { useAppFonts } from './use-app-fonts';
+
+const routes = require.context('../app');
+
+export function start(services: Services): void {
+  void preventAutoHideAsync();
+
+  function App(): ReactNode {
+    const [store] = useState(() => createAppStore(services));
+    useEffect(() => startEffects(store), [store]);
+    if (!useAppFonts()) return null;
+    return (
+      <StoreContext value={store}>
+        <KeyboardProvider>
+          <ExpoRoot context={routes} />
+          <PrivacyCover />
+        </KeyboardProvider>
+      </StoreContext>
+    );
+  }
+
+  registerRootComponent(App);
+}
