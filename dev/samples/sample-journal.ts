@@ -1,0 +1,159 @@
+import { logAttempt } from '@/domain/attempts';
+import { factsOf, findQuest, JOURNEYS, questsFrom } from '@/domain/catalog';
+import { checkIn } from '@/domain/check-ins';
+import { saveQuest } from '@/domain/custom-quests';
+import { type LocalDate, shiftDays } from '@/domain/dates';
+import { saveEntry } from '@/domain/entries';
+import { type AttemptForm } from '@/domain/forms';
+import {
+  EMPTY_JOURNAL,
+  type Journal,
+  type Moment,
+  withDevice,
+  withSettings,
+} from '@/domain/journal';
+import { MOODS, type Outcome, type Quest, type Verdict } from '@/domain/model';
+import { goIn } from '@/domain/predictions';
+import { rehearse } from '@/domain/rehearsals';
+import { skipQuest } from '@/domain/suggestions';
+
+import { newId } from '../stand-ins/new-id';
+import { type Random, seededRandom } from './random';
+import { HAPPENINGS, LOOKS_BACK, NOTES, OWN_QUEST } from './words';
+
+const FREE = questsFrom('free');
+const FAVOURITE = FREE.find((quest) => quest.id === 'ask-for-the-other-table')!;
+const OUTCOME_ODDS: Outcome[] = [
+  'yes',
+  'yes',
+  'yes',
+  'yes',
+  'yes',
+  'no',
+  'no',
+  'no',
+  'mixed',
+  'didnt_happen',
+];
+const VERDICT_ODDS: (Verdict | null)[] = [
+  'no',
+  'no',
+  'no',
+  'no',
+  'partly',
+  'yes',
+  null,
+];
+
+/** `progress` runs from 0 to 1 through the journal, and the fear falls with it. */
+function sampleForm(
+  quest: Quest,
+  progress: number,
+  random: Random
+): AttemptForm {
+  const fearLevel = Math.round(8 - 4 * progress) + random.between(-1, 2);
+  const outcome = random.pick(OUTCOME_ODDS);
+  return {
+    fearText: random.pick(quest.commonFears),
+    fearLevel,
+    outcome,
+    fearCameTrue: random.pick(VERDICT_ODDS),
+    actualDiscomfort: Math.max(
+      0,
+      Math.min(10, fearLevel - random.between(-1, 5))
+    ),
+    actualText: random.pick(HAPPENINGS[outcome]),
+    note: random.chance(0.2) ? random.pick(NOTES) : '',
+    date: null,
+  };
+}
+
+function withOddsAndEnds(
+  journal: Journal,
+  moment: Moment,
+  random: Random
+): Journal {
+  const { id: questId, opener } = random.pick(FREE);
+  switch (random.between(1, 10)) {
+    case 1:
+      return skipQuest(journal, questId, moment);
+    case 2:
+      return rehearse(
+        journal,
+        {
+          questId,
+          form: { script: opener ?? '', checklist: ['firstSentence'] },
+        },
+        moment
+      );
+    case 3:
+      return saveEntry(
+        journal,
+        { form: { body: random.pick(NOTES), mood: random.pick(MOODS) } },
+        moment
+      );
+    default:
+      return journal;
+  }
+}
+
+type Options = {
+  /** The number of attempts. Up to 63 lie within three weeks. */
+  size: number;
+  seed: number;
+  today: LocalDate;
+};
+
+/** A made-up journal that ends yesterday, built by the app's own rules. */
+export function sampleJournal({ size, seed, today }: Options): Journal {
+  const random = seededRandom(seed);
+  const span = Math.max(21, Math.round(size / 3));
+  const days = Array.from({ length: span }, (_, i) =>
+    shiftDays(today, i - span)
+  ).filter((_, i) => i === span - 1 || random.chance(0.7));
+  const momentOn = (day: LocalDate): Moment => ({
+    at: `${day}T${random.between(10, 15)}:${random.between(10, 59)}:00.000Z`,
+    today: day,
+    newId: () => newId(random.next),
+  });
+
+  let journal = withDevice(withSettings(EMPTY_JOURNAL, { onboarded: true }), {
+    toldOfLockScreen: true,
+  });
+  let moment = momentOn(days[0]!);
+  journal = saveQuest(
+    journal,
+    { id: moment.newId(), form: OWN_QUEST },
+    moment.at
+  );
+
+  for (let i = 0; i < size; i++) {
+    const progress = size === 1 ? 1 : i / (size - 1);
+    const day = days[Math.round(progress * (days.length - 1))]!;
+    const step =
+      i < 2 ? findQuest(journal, JOURNEYS[0]!.questIds[i]!) : undefined;
+    const quest = step ?? (i % 5 === 2 ? FAVOURITE : random.pick(FREE));
+    moment = momentOn(day);
+    const id = moment.newId();
+    journal = logAttempt(
+      journal,
+      { id, facts: factsOf(quest), form: sampleForm(quest, progress, random) },
+      moment
+    );
+    journal = withOddsAndEnds(journal, moment, random);
+    if (day !== days.at(-1) && random.chance(0.8)) {
+      const form = {
+        rating: random.between(0, 3),
+        text: random.pick(LOOKS_BACK),
+      };
+      journal = checkIn(
+        journal,
+        { attemptId: id, form },
+        momentOn(shiftDays(day, 1))
+      );
+    }
+  }
+
+  const fear = { fearText: FAVOURITE.commonFears[0]!, fearLevel: 4 };
+  return goIn(journal, { quest: FAVOURITE, fear }, moment);
+}
