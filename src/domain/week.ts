@@ -17,11 +17,8 @@ function highest(
 ): Attempt | undefined {
   return attempts
     .filter((attempt) => score(attempt) !== null)
-    .reduce<Attempt | undefined>(
-      (best, attempt) =>
-        best && score(best)! > score(attempt)! ? best : attempt,
-      undefined
-    );
+    .sort((a, b) => score(a)! - score(b)!)
+    .at(-1);
 }
 
 function bestMoment(attempts: Attempt[]): Attempt | undefined {

@@ -22,6 +22,7 @@ const choices = tv({
   variants: {
     layout: {
       row: { cell: 'max-w-full grow', choice: 'px-2' },
+      thirds: { cell: 'min-w-[33%] max-w-full grow', choice: 'px-1' },
       // Just under a sixth, so that rounding never wraps the sixth cell.
       grid: { cell: 'w-[16.66%]' },
     },
@@ -37,7 +38,7 @@ export type ChoicesProps<Value> = {
   options: readonly Option<Value>[];
   value: Value | null;
   onChange: (value: Value) => void;
-  layout?: 'row' | 'grid';
+  layout?: 'row' | 'thirds' | 'grid';
   accent?: 'feared' | 'happened';
   /** Tabs switch what the screen shows; radios answer a question. */
   kind?: 'radio' | 'tab';

@@ -12,6 +12,8 @@ type Props<Value> = {
   options: readonly Option<Value>[];
   value: Value;
   onChange: (value: Value) => void;
+  /** For a crowded row: on the first option, the chip shows the shorter `label`. */
+  compact?: boolean;
   className?: string;
 };
 
@@ -21,18 +23,20 @@ export function Select<Value>({
   options,
   value,
   onChange,
+  compact,
   className,
 }: Props<Value>): ReactNode {
   const [isOpen, setIsOpen] = useState(false);
   const chosen = options.find((option) => option.value === value);
+  const isOnFirst = chosen === options[0];
   return (
     <>
       <Chip
-        label={chosen?.label ?? label}
+        label={!chosen || (compact && isOnFirst) ? label : chosen.label}
         aria-label={`${label}: ${chosen?.label}`}
-        accent={chosen === options[0] ? undefined : 'happened'}
+        accent={isOnFirst ? undefined : 'happened'}
         trailing="chevron-down"
-        className={className}
+        className={compact ? 'grow justify-center gap-1 px-2' : className}
         onPress={() => setIsOpen(true)}
       />
       {isOpen && (

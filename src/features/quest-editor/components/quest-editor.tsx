@@ -72,6 +72,7 @@ export function QuestEditor({
         control={control}
         name="stat"
         label="Stat"
+        layout="thirds"
         options={optionsOf(STATS, STAT_LABELS)}
       />
       <Controller

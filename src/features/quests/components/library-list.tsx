@@ -47,6 +47,7 @@ export function LibraryList({ header }: { header: ReactNode }): ReactNode {
       />
       <View className="flex-row flex-wrap gap-2">
         <Filter
+          compact
           label="Category"
           all="All categories"
           options={optionsOf(CATEGORIES, CATEGORY_LABELS)}
@@ -54,6 +55,7 @@ export function LibraryList({ header }: { header: ReactNode }): ReactNode {
           onChange={(category) => setFilter({ ...filter, category })}
         />
         <Filter
+          compact
           label="Stat"
           all="All stats"
           options={optionsOf(STATS, STAT_LABELS)}
@@ -61,6 +63,7 @@ export function LibraryList({ header }: { header: ReactNode }): ReactNode {
           onChange={(stat) => setFilter({ ...filter, stat })}
         />
         <Filter
+          compact
           label="Difficulty"
           all="Any difficulty"
           options={DIFFICULTIES.map((value) => ({

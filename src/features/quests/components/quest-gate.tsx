@@ -1,5 +1,5 @@
 import { Redirect } from 'expo-router';
-import { type ReactNode } from 'react';
+import { Fragment, type ReactNode } from 'react';
 
 import { NotFoundScreen } from '@/components/screen';
 import { findQuest, isLocked } from '@/domain/catalog';
@@ -15,5 +15,6 @@ export function QuestGate({ id, children }: Props): ReactNode {
   if (!quest || quest.deletedAt) return <NotFoundScreen />;
   if (isLocked(quest, packs))
     return <Redirect href={`/store?quest=${quest.id}`} />;
-  return children(quest);
+  // Keyed, so that no form's text is ever carried over to another quest.
+  return <Fragment key={id}>{children(quest)}</Fragment>;
 }

@@ -76,11 +76,7 @@ export function QuickLogScreen(): ReactNode {
   return (
     <QuestGate id={questId}>
       {(quest) => (
-        <Confirmation
-          key={`${questId} ${outcome}`}
-          quest={quest}
-          suggested={outcome}
-        />
+        <Confirmation key={outcome} quest={quest} suggested={outcome} />
       )}
     </QuestGate>
   );

@@ -18,7 +18,7 @@ export function Horizon(): ReactNode {
   return (
     <View
       aria-hidden
-      className="pointer-events-none absolute -inset-x-4 -bottom-13 h-40"
+      className="pointer-events-none absolute -inset-x-4 -top-2 h-40"
     >
       <Svg
         width="100%"

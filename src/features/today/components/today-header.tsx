@@ -13,7 +13,7 @@ export function TodayHeader(): ReactNode {
   const { journal, today } = usePresent();
   const count = journal.stamps.size;
   return (
-    <Spread className="pb-3 pt-3 roomy:pb-6">
+    <Spread className="pb-5 pt-3">
       <Horizon />
       <View className="max-w-full">
         <Text tone="muted">{formatDate(today, 'weekday')}</Text>

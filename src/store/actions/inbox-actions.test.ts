@@ -1,0 +1,153 @@
+import record from '@test/fixtures/inbox-record.json';
+import { form, QUEST, testApp } from '@test/test-app';
+
+import { questsFrom } from '@/domain/catalog';
+import { mayBeLoggedTwice, recentlyIncomplete } from '@/domain/incomplete';
+import { openPredictions, predictionBehind } from '@/domain/predictions';
+
+const file = (fields = {}, name = 'tap.json') => ({
+  name,
+  text: JSON.stringify({ ...record, ...fields }),
+});
+
+async function deliver(app, ...files) {
+  app.phone.services.glance.deliver(files);
+  await app.actions.drainInbox();
+  return app.journal.attempts.findLast((attempt) => attempt.source === 'watch');
+}
+
+it('stores a late tap on its own date, with no fear or ratings, and shows it on Today for 7 days', async () => {
+  const app = testApp({ at: '2027-01-27T09:00Z' });
+  expect(await deliver(app, file())).toMatchObject({
+    date: '2027-01-21',
+    fearText: '',
+    fearLevel: null,
+    actualDiscomfort: null,
+    xpAwarded: 20,
+    needsCompletion: true,
+  });
+  expect(app.journal.stamps.rows()).toMatchObject([{ date: '2027-01-21' }]);
+  expect(app.world.inbox).toEqual([]);
+
+  expect(recentlyIncomplete(app.state)).toHaveLength(1);
+  app.visit('2027-01-28T09:00Z');
+  expect(recentlyIncomplete(app.state)).toHaveLength(0);
+});
+
+it('counts a record once, in any letter case, and even after its attempt is deleted', async () => {
+  const app = testApp();
+  const attempt = await deliver(
+    app,
+    file(),
+    file({ id: record.id.toLowerCase() }, 'again.json')
+  );
+  expect(app.journal.attempts.size).toBe(1);
+
+  app.actions.deleteAttempt(attempt);
+  app.restart();
+  expect(await deliver(app, file())).toBeUndefined();
+});
+
+it('does not undo a completion when the record comes again on a restored phone', async () => {
+  const old = testApp();
+  old.actions.editAttempt(await deliver(old, file()), form());
+  const app = testApp();
+  await app.import(await old.exported());
+  expect(await deliver(app, file())).toMatchObject({
+    fearText: "They'll laugh",
+    needsCompletion: false,
+  });
+});
+
+it('sets malformed records aside, and takes the others', async () => {
+  const app = testApp();
+  const bad = [
+    { name: 'a', text: '{"id":' },
+    file({ outcome: 'maybe' }, 'b'),
+    file({ date: '2027-02-30' }, 'c'),
+  ];
+  await deliver(app, ...bad, file());
+  expect([
+    app.journal.attempts.size,
+    app.world.inbox,
+    app.world.setAside,
+  ]).toEqual([1, [], bad]);
+});
+
+it.each([
+  ['own', 'Ask Sam'],
+  [questsFrom('career')[0].id, questsFrom('career')[0].title],
+  ['never-heard-of', 'An earlier quest'],
+])(
+  'keeps a tap on the deleted, locked or unknown quest %s',
+  async (questId, questTitle) => {
+    const app = testApp();
+    app.actions.deleteQuest(app.createQuest('own'));
+    expect(await deliver(app, file({ questId }))).toMatchObject({
+      questId,
+      questTitle,
+    });
+  }
+);
+
+it('leaves a record in the inbox until it can be saved', async () => {
+  const app = testApp();
+  app.phone.world.setState({ isDiskFull: true });
+  expect(await deliver(app, file())).toBeUndefined();
+  app.phone.world.setState({ isDiskFull: false });
+  expect(await deliver(app)).toMatchObject({ outcome: 'yes' });
+});
+
+it('neither loses nor doubles one after a kill between the save and the acknowledgement', async () => {
+  const app = testApp();
+  jest
+    .spyOn(app.phone.services.glance, 'acknowledge')
+    .mockRejectedValueOnce(new Error('Killed'));
+  await deliver(app, file());
+  expect(app.world.inbox).toHaveLength(1);
+
+  app.restart();
+  await deliver(app);
+  expect([app.journal.attempts.size, app.world.inbox]).toEqual([1, []]);
+});
+
+it('fills the form from a prediction made before the tap, and leaves a later one waiting', async () => {
+  const app = testApp();
+  const waiting = () =>
+    openPredictions(app.journal).map((each) => each.fearText);
+  app.goIn(QUEST.boldness2, 'Before the tap');
+  app.visit('2027-01-21T13:00Z');
+  const attempt = await deliver(app, file());
+  expect([waiting(), app.journal.settings.currentQuestId]).toEqual([[], null]);
+
+  app.goIn(QUEST.boldness2, 'After the tap');
+  expect(predictionBehind(app.journal, attempt).fearText).toBe(
+    'Before the tap'
+  );
+  app.actions.editAttempt(attempt, form());
+  expect([waiting(), app.journal.predictions.size]).toEqual([
+    ['After the tap'],
+    1,
+  ]);
+});
+
+it('leaves alone a quest set current after a tap that arrives late', async () => {
+  const app = testApp({ at: '2027-01-21T13:00Z' });
+  app.goIn(QUEST.boldness2);
+  const attempt = await deliver(app, file());
+  expect(app.journal.settings.currentQuestId).toBe(QUEST.boldness2);
+  expect([
+    openPredictions(app.journal).length,
+    predictionBehind(app.journal, attempt),
+  ]).toEqual([1, undefined]);
+});
+
+it('suspects a double only for the same quest and date on the phone', async () => {
+  const app = testApp();
+  const attempt = await deliver(app, file());
+  app.log(QUEST.resilience1);
+  app.log(QUEST.boldness2, { date: '2027-01-20' });
+  expect(mayBeLoggedTwice(app.journal, attempt)).toBe(false);
+  app.log(QUEST.boldness2);
+  expect(mayBeLoggedTwice(app.journal, attempt)).toBe(true);
+});
