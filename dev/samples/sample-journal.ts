@@ -12,7 +12,13 @@ import {
   withDevice,
   withSettings,
 } from '@/domain/journal';
-import { MOODS, type Outcome, type Quest, type Verdict } from '@/domain/model';
+import {
+  MOODS,
+  type Outcome,
+  type Quest,
+  type QuestFacts,
+  type Verdict,
+} from '@/domain/model';
 import { goIn } from '@/domain/predictions';
 import { rehearse } from '@/domain/rehearsals';
 import { skipQuest } from '@/domain/suggestions';
@@ -46,14 +52,14 @@ const VERDICT_ODDS: (Verdict | null)[] = [
 ];
 
 /** `progress` runs from 0 to 1 through the journal, and the fear falls with it. */
-function sampleForm(
-  quest: Quest,
+export function sampleAttempt(
+  random: Random,
   progress: number,
-  random: Random
-): AttemptForm {
+  quest: Quest = random.pick(FREE)
+): { facts: QuestFacts; form: AttemptForm } {
   const fearLevel = Math.round(8 - 4 * progress) + random.between(-1, 2);
   const outcome = random.pick(OUTCOME_ODDS);
-  return {
+  const form = {
     fearText: random.pick(quest.commonFears),
     fearLevel,
     outcome,
@@ -66,6 +72,7 @@ function sampleForm(
     note: random.chance(0.2) ? random.pick(NOTES) : '',
     date: null,
   };
+  return { facts: factsOf(quest), form };
 }
 
 function withOddsAndEnds(
@@ -132,12 +139,12 @@ export function sampleJournal({ size, seed, today }: Options): Journal {
     const day = days[Math.round(progress * (days.length - 1))]!;
     const step =
       i < 2 ? findQuest(journal, JOURNEYS[0]!.questIds[i]!) : undefined;
-    const quest = step ?? (i % 5 === 2 ? FAVOURITE : random.pick(FREE));
+    const quest = step ?? (i % 5 === 2 ? FAVOURITE : undefined);
     moment = momentOn(day);
     const id = moment.newId();
     journal = logAttempt(
       journal,
-      { id, facts: factsOf(quest), form: sampleForm(quest, progress, random) },
+      { id, ...sampleAttempt(random, progress, quest) },
       moment
     );
     journal = withOddsAndEnds(journal, moment, random);

@@ -11,6 +11,7 @@ import { EMPTY_JOURNAL, type Journal, withDevice } from '@/domain/journal';
 
 import { type Core } from '../core';
 import { succeeds } from '../succeeds';
+import { askToNotify } from './settings-actions';
 
 export type DataActions = {
   /** With both copies damaged, exports what can be read of them. */
@@ -68,6 +69,7 @@ export function dataActions(core: Core): DataActions {
       succeeds(drafts.destroy);
       state.setState({ justLoggedIds: [], reward: null });
       core.tell('Your journal is restored.');
+      if (backup.settings.reminderTime) void askToNotify(core);
       return true;
     },
 

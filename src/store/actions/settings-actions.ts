@@ -11,23 +11,22 @@ export type SettingsActions = {
   acknowledgeLockScreen(): boolean;
 };
 
+export async function askToNotify({ services, state }: Core): Promise<void> {
+  const permission = await services.notifier
+    .requestPermission()
+    .catch(() => 'denied' as const);
+  state.setState({ permission });
+}
+
 export function settingsActions(core: Core): SettingsActions {
-  const { commit, services, state } = core;
-
-  async function askToNotify(): Promise<void> {
-    const permission = await services.notifier
-      .requestPermission()
-      .catch(() => 'denied' as const);
-    state.setState({ permission });
-  }
-
+  const { commit } = core;
   return {
     changeSettings(change) {
       const saved = commit((journal) => withSettings(journal, change));
-      if (saved && change.reminderTime) void askToNotify();
+      if (saved && change.reminderTime) void askToNotify(core);
       return saved;
     },
-    askToNotify,
+    askToNotify: () => askToNotify(core),
     acknowledgeLockScreen: () =>
       commit((journal) => withDevice(journal, { toldOfLockScreen: true })),
   };

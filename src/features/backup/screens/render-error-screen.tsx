@@ -1,7 +1,7 @@
 import { type ErrorBoundaryProps } from 'expo-router';
 import { type ReactNode } from 'react';
 
-import { Screen } from '@/components/screen';
+import { goToToday, Screen } from '@/components/screen';
 import { Button, EmptyState } from '@/components/ui';
 
 import { ExportButton } from '../components/export-button';
@@ -11,7 +11,10 @@ export function RenderErrorScreen({ retry }: ErrorBoundaryProps): ReactNode {
     <Screen
       footer={
         <>
-          <Button label="Try again" onPress={retry} />
+          <Button
+            label="Back to Today"
+            onPress={() => retry().then(goToToday)}
+          />
           <ExportButton label="Export backup" />
         </>
       }

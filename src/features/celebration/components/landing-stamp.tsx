@@ -2,6 +2,7 @@ import { type ReactNode, useEffect } from 'react';
 import { View } from 'react-native';
 import Animated, {
   useAnimatedStyle,
+  useReducedMotion,
   useSharedValue,
   withSpring,
 } from 'react-native-reanimated';
@@ -9,7 +10,6 @@ import Animated, {
 import { Glow, Stamp } from '@/components/ui';
 import { dayOfMonth, formatDate, type LocalDate } from '@/domain/dates';
 
-// Reanimated skips a spring by itself under Reduce Motion.
 const SPRING = { mass: 1, stiffness: 260, damping: 16 };
 
 export function LandingStamp({
@@ -19,7 +19,7 @@ export function LandingStamp({
   date: LocalDate;
   size: number;
 }): ReactNode {
-  const height = useSharedValue(1);
+  const height = useSharedValue(useReducedMotion() ? 0 : 1);
   useEffect(() => height.set(withSpring(0, SPRING)), [height]);
   const style = useAnimatedStyle(() => ({
     opacity: Math.min(1, 1.2 - height.get()),

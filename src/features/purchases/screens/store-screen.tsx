@@ -32,14 +32,7 @@ export function StoreScreen(): ReactNode {
             label="Open the quest"
             onPress={() => router.replace(pathTo('quest', quest.id))}
           />
-        ) : (
-          <Button
-            variant="outline"
-            label="Restore purchases"
-            busy={request === 'restore'}
-            onPress={restorePurchases}
-          />
-        )
+        ) : undefined
       }
     >
       <Title>Store</Title>
@@ -63,6 +56,12 @@ export function StoreScreen(): ReactNode {
       {[...new Set([pack ?? PRODUCT_IDS[0], ...PRODUCT_IDS])].map((id) => (
         <ProductCard key={id} id={id} prices={prices} />
       ))}
+      <Button
+        variant="outline"
+        label="Restore purchases"
+        busy={request === 'restore'}
+        onPress={restorePurchases}
+      />
     </Screen>
   );
 }

@@ -8,7 +8,7 @@ export function ReminderField(): ReactNode {
   const { notifier } = useServices();
   const time = useAppState((state) => state.journal.settings.reminderTime);
   const permission = useAppState((state) => state.permission);
-  // A restored backup can bring a reminder time to a phone that has never been asked.
+  // The system's question can be dismissed without an answer.
   const isUnasked = permission === 'undetermined' && time !== null;
   return (
     <>
