@@ -1,4 +1,5 @@
 import '@expo/metro-runtime';
+import './phone-like.css';
 
 import { start } from '@/shell/start';
 

@@ -1,23 +1,30 @@
 import { DEADLINE, expect, TABLE, test } from './support/test';
 
-test('travel: the attempt and stamp stay on their date and in sight, with no check-in yet', async ({
-  app,
-  page,
-}) => {
-  await page.clock.setSystemTime('2027-02-10T09:00:00+08:00');
-  await app.onboard();
-  await app.setWorld({ zone: 'Asia/Singapore' });
-  await app.log(TABLE);
-  await page.clock.setSystemTime('2027-02-10T10:00:00+08:00');
-  await app.setWorld({ zone: 'America/Los_Angeles' });
-  await app.open();
+test.describe('on the move', () => {
+  test.use({ timezoneId: '' });
 
-  await app.sees('Tuesday 9 February');
-  await app.seesNo('Check in on');
-  await app.tab('Log');
-  await app.sees('Wed 10 Feb');
-  await app.tab('Progress');
-  await expect(app.button('10 February 2027, stamped')).toBeVisible();
+  test('travel: the attempt and stamp stay on their date and in sight, with no check-in yet', async ({
+    app,
+    page,
+  }) => {
+    await page.clock.setSystemTime('2027-02-10T09:00:00+08:00');
+    const browser = await page.context().newCDPSession(page);
+    const travelTo = (timezoneId) =>
+      browser.send('Emulation.setTimezoneOverride', { timezoneId });
+    await travelTo('Asia/Singapore');
+    await app.onboard();
+    await app.log(TABLE);
+    await page.clock.setSystemTime('2027-02-10T10:00:00+08:00');
+    await travelTo('America/Los_Angeles');
+    await app.open();
+
+    await app.sees('Tuesday 9 February');
+    await app.seesNo('Check in on');
+    await app.tab('Log');
+    await app.sees('Wed 10 Feb');
+    await app.tab('Progress');
+    await expect(app.button('10 February 2027, stamped')).toBeVisible();
+  });
 });
 
 test.describe('in New York', () => {

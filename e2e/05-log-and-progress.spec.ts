@@ -79,7 +79,7 @@ test('the calendar and the Weekly Look Back page through time', async ({
   await expect(app.button(/^Best moment/i)).toContainText(TABLE.title);
 });
 
-test('a long Log keeps loading as it scrolls, with few rows drawn', async ({
+test('a long Log keeps loading as it scrolls, draws few rows and keeps its place', async ({
   app,
   page,
 }) => {
@@ -91,6 +91,13 @@ test('a long Log keeps loading as it scrolls, with few rows drawn', async ({
     expect(await app.text('Nov 2026').count()).toBeGreaterThan(0);
   }).toPass({ intervals: [50] });
   expect(await app.role('img', /^Feared/).count()).toBeLessThan(40);
+
+  await app
+    .button(/Nov 2026/)
+    .first()
+    .click();
+  await app.tap('Back');
+  await app.sees('Nov 2026');
 });
 
 test('typing lag: with 2,000 attempts, a key writes only the draft and redraws nothing else', async ({

@@ -1,13 +1,3 @@
-html {
-  background: #00121b;
-  color-scheme: dark;
-}
-
-/* A phone's scroll bars float, and take no room from the screen. */
-body * {
-  scrollbar-width: none;
-}
-
 #panel {
   display: none;
 }

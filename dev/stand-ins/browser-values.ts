@@ -2,9 +2,10 @@ import { del, entries, set } from 'idb-keyval';
 
 import { type Values } from './storage';
 
-// localStorage holds about five million characters. Small values always find room.
-const LOCAL_BUDGET = 1_500_000;
-const SMALL_VALUE = 8_000;
+// localStorage holds about five million characters. A sample or an import may
+// take only a part, so that the ordinary saves after it still find room.
+const LOCAL_BUDGET = 4_500_000;
+const BURST_BUDGET = 1_000_000;
 
 type BrowserValues = Values & {
   /** Takes no more changes, and waits until those made are on disk. */
@@ -24,6 +25,7 @@ export async function openBrowserValues(): Promise<BrowserValues> {
     0
   );
   let written: Promise<void> = Promise.resolve();
+  let burst = 0;
   let isClosed = false;
 
   function remove(key: string): void {
@@ -37,7 +39,9 @@ export async function openBrowserValues(): Promise<BrowserValues> {
     get: (key) => localStorage.getItem(key) ?? overflow.get(key),
     set(key, value) {
       if (isClosed) return;
-      if (value.length <= SMALL_VALUE || used + value.length <= LOCAL_BUDGET) {
+      burst += value.length;
+      queueMicrotask(() => (burst = 0));
+      if (burst <= BURST_BUDGET && used + value.length <= LOCAL_BUDGET) {
         const growth = value.length - localLength(key);
         localStorage.setItem(key, value);
         used += growth;

@@ -14,10 +14,7 @@ export class App {
   field = (name) => this.role('textbox', name);
   radio = (group, name) =>
     this.role('radio', String(name), this.role('radiogroup', group));
-  text = (words) =>
-    this.page
-      .getByText(words)
-      .and(this.page.locator(':visible:not([aria-hidden=true] *)'));
+  text = (words) => this.page.getByText(words).filter({ visible: true });
   suggestions = () =>
     this.role('group', 'Within reach today').getByRole('button');
 

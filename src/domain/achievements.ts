@@ -1,10 +1,11 @@
 import { isBundled } from './catalog';
 import { type Instant } from './dates';
-import { ALL_EVIDENCE, evidenceTally, happened } from './evidence';
+import { happened } from './evidence';
 import { type Journal } from './journal';
 import { allJourneyProgress } from './journeys';
 import { type Attempt } from './model';
 import { summarise } from './summarise';
+import { ALL_EVIDENCE, evidenceTally } from './tally';
 import { statTotals } from './totals';
 
 type Test = (journal: Journal) => boolean;

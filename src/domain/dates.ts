@@ -2,6 +2,7 @@ import { addDays } from 'date-fns/addDays';
 import { addHours } from 'date-fns/addHours';
 import { addMonths } from 'date-fns/addMonths';
 import { format } from 'date-fns/format';
+import { formatISO } from 'date-fns/formatISO';
 import { getDaysInMonth } from 'date-fns/getDaysInMonth';
 import { getISODay } from 'date-fns/getISODay';
 import { parseISO } from 'date-fns/parseISO';
@@ -17,7 +18,8 @@ export type ClockTime = string;
 // Noon exists on every day, whatever the clocks do in the night.
 const noon = (date: LocalDate): Date => parseISO(`${date}T12:00`);
 
-export const localDate = (time: Date): LocalDate => format(time, 'yyyy-MM-dd');
+export const localDate = (time: Date): LocalDate =>
+  formatISO(time, { representation: 'date' });
 
 // Through a plain Date, since a zoned one would write its offset.
 export const instant = (time: Date): Instant =>

@@ -16,21 +16,29 @@ export type JourneyProgress = {
 
 const STEP_IDS = new Set(JOURNEYS.flatMap((journey) => journey.questIds));
 
-function firstFinishes(attempts: readonly Attempt[]): Map<string, Attempt> {
-  const firsts = new Map<string, Attempt>();
-  for (const attempt of attempts) {
-    if (!STEP_IDS.has(attempt.questId) || !happened(attempt)) continue;
-    const known = firsts.get(attempt.questId);
-    if (!known || attempt.createdAt < known.createdAt) {
-      firsts.set(attempt.questId, attempt);
-    }
-  }
-  return firsts;
+type Finishes = Map<string, Instant>;
+
+function keepEarliest(finishes: Finishes, questId: string, at: Instant): void {
+  const known = finishes.get(questId);
+  if (known === undefined || at < known) finishes.set(questId, at);
 }
 
+/** When each step was first finished. */
 const finishes = summarise(
-  (page: readonly Attempt[]) => [...firstFinishes(page).values()],
-  (parts) => firstFinishes(parts.flat())
+  (page: readonly Attempt[]) => {
+    const part: Finishes = new Map();
+    for (const attempt of page) {
+      if (STEP_IDS.has(attempt.questId) && happened(attempt))
+        keepEarliest(part, attempt.questId, attempt.createdAt);
+    }
+    return part;
+  },
+  (parts) => {
+    const whole: Finishes = new Map();
+    for (const part of parts)
+      part.forEach((at, questId) => keepEarliest(whole, questId, at));
+    return whole;
+  }
 );
 
 export function journeyProgress(
@@ -44,7 +52,7 @@ export function journeyProgress(
     finishedIds,
     nextId: journey.questIds.find((id) => !finished.has(id)),
     advancedAt: finishedIds
-      .map((id) => finished.get(id)!.createdAt)
+      .map((id) => finished.get(id))
       .sort()
       .at(-1),
   };

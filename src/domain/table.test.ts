@@ -35,7 +35,7 @@ it('holds what a sorted map would, after any puts and removes', () => {
           rows.filter((row) => row.key.startsWith('42'))
         );
         expect(
-          table.pages.filter(({ length }) => length < 1 || length > 100)
+          table.pages.filter(({ length }) => length < 1 || length > 50)
         ).toEqual([]);
       }
     ),
@@ -44,12 +44,12 @@ it('holds what a sorted map would, after any puts and removes', () => {
 });
 
 it('shares every page that a change does not touch', () => {
-  const table = filled(300);
+  const table = filled(150);
   const shared = (changed) =>
     changed.pages.map((page) => table.pages.includes(page));
 
-  expect(shared(table.put({ key: '150' }))).toEqual([true, false, true]);
-  expect(shared(table.put({ key: '150a' }))).toEqual([
+  expect(shared(table.put({ key: '075' }))).toEqual([true, false, true]);
+  expect(shared(table.put({ key: '075a' }))).toEqual([
     true,
     false,
     false,

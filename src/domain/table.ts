@@ -1,6 +1,6 @@
 export type Page<Row> = readonly Row[];
 
-const PAGE_ROWS = 100;
+const PAGE_ROWS = 50;
 
 /** The first index below `length` that passes a test which, once true, stays true. */
 function firstPassing(length: number, test: (i: number) => boolean): number {

@@ -1,7 +1,8 @@
 import { type LocalDate, mondayOf, shiftDays } from './dates';
-import { fearGap, happened, meansOf, tallyOf, wentWorse } from './evidence';
+import { fearGap, happened, wentWorse } from './evidence';
 import { type Journal } from './journal';
 import { type Attempt } from './model';
+import { meansOf, tallyOf } from './tally';
 
 export type Week = {
   attempts: Attempt[];

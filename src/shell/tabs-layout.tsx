@@ -20,8 +20,8 @@ function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactNode {
       className="flex-row bg-bar"
       style={{ paddingBottom: insets.bottom }}
     >
-      {TABS.map(({ name, label, icon }) => {
-        const isOpen = state.routes[state.index]?.name === name;
+      {TABS.map(({ name, label, icon }, index) => {
+        const isOpen = state.index === index;
         const tone = isOpen ? 'earned' : 'muted';
         return (
           <Pressable
@@ -31,7 +31,14 @@ function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactNode {
             aria-selected={isOpen}
             accessibilityShowsLargeContentViewer
             accessibilityLargeContentTitle={label}
-            onPress={() => navigation.navigate(name)}
+            onPress={() => {
+              navigation.emit({
+                type: 'tabPress',
+                target: state.routes[index]?.key,
+                canPreventDefault: true,
+              });
+              navigation.navigate(name);
+            }}
             className="h-14.5 flex-1 items-center justify-center gap-0.5 active:opacity-70"
           >
             <Icon name={icon} color={tone} size={22} />

@@ -2,7 +2,7 @@ import { randomLife } from '@test/random-life';
 import { contents, testApp } from '@test/test-app';
 import * as fc from 'fast-check';
 
-import { ALL_EVIDENCE, evidenceTally } from '@/domain/evidence';
+import { ALL_EVIDENCE, evidenceTally } from '@/domain/tally';
 import { statTotals } from '@/domain/totals';
 
 /** XP by stat from the raw rows, sharing no code with the app. */

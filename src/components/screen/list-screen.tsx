@@ -1,5 +1,12 @@
-import { FlashList } from '@shopify/flash-list';
-import { type ComponentType, type ReactNode, useCallback } from 'react';
+import { FlashList, type FlashListRef } from '@shopify/flash-list';
+import { useScrollToTop } from 'expo-router';
+import {
+  type ComponentType,
+  type ReactNode,
+  useCallback,
+  useRef,
+  useState,
+} from 'react';
 import { View } from 'react-native';
 
 import { Frame, type FrameProps } from './frame';
@@ -17,6 +24,8 @@ type Props<Item> = FrameProps & {
 // New rows arrive at the top, where they should be seen.
 const FROM_THE_TOP = { disabled: true };
 
+const A_SCREENFUL_AT_ONCE = { initialDrawBatchSize: 10 };
+
 const idOf = (item: { id: string }): string => item.id;
 
 /** A screen whose rows are virtualised. */
@@ -28,6 +37,9 @@ export function ListScreen<Item extends { id: string }>({
   children,
   ...frame
 }: Props<Item>): ReactNode {
+  const list = useRef<FlashListRef<Item>>(null);
+  useScrollToTop(list);
+  const [isInUse, setIsInUse] = useState(false);
   const renderItem = useCallback(
     ({ item }: { item: Item }) => (
       <View className="px-4 pb-2.5">
@@ -39,10 +51,16 @@ export function ListScreen<Item extends { id: string }>({
   return (
     <Frame {...frame}>
       <FlashList
+        ref={list}
         data={items}
         keyExtractor={idOf}
         renderItem={renderItem}
         onEndReached={onEndReached}
+        // Rows below the screen wait until it is touched, so that a tap draws only what shows.
+        drawDistance={isInUse ? 250 : 0}
+        onTouchStart={() => setIsInUse(true)}
+        onScroll={() => setIsInUse(true)}
+        overrideProps={A_SCREENFUL_AT_ONCE}
         onEndReachedThreshold={1}
         maintainVisibleContentPosition={FROM_THE_TOP}
         keyboardShouldPersistTaps="handled"

@@ -1,4 +1,5 @@
-import { formatMean, gapWord } from '@/domain/evidence';
+import { gapWord } from '@/domain/evidence';
+import { formatMean } from '@/domain/tally';
 
 export const describeGap = (gap: number): string =>
   gap === 0

@@ -47,7 +47,7 @@ it.each(['journal-a', 'journal-b'])(
 );
 
 it('writes only the pages that changed, and leaves no old ones', () => {
-  const app = testApp({ sample: 2_050 });
+  const app = testApp({ sample: 2_020 });
   app.actions.secure();
   const { size } = app.values;
   const set = jest.spyOn(app.values, 'set');

@@ -11,7 +11,7 @@ import {
   LinkCard,
   Text,
 } from '@/components/ui';
-import { formatMean } from '@/domain/evidence';
+import { formatMean } from '@/domain/tally';
 import { type Week } from '@/domain/week';
 import { Quote } from '@/features/evidence';
 

@@ -1,6 +1,6 @@
 import { type ReactNode } from 'react';
 import { View } from 'react-native';
-import Svg, { Circle, G, Line, Text as SvgText } from 'react-native-svg';
+import Svg, { G, Path, Text as SvgText } from 'react-native-svg';
 
 import { Caption, Card, colors, Eyebrow, Spread } from '@/components/ui';
 import { isRated } from '@/domain/evidence';
@@ -8,6 +8,7 @@ import { plural } from '@/domain/labels';
 import { type Attempt } from '@/domain/model';
 
 const MOST_POINTS = 12;
+const WIDTH = 320;
 const HEIGHT = 136;
 
 const y = (rating: number): number => 8 + (10 - rating) * 12;
@@ -16,36 +17,29 @@ type SeriesProps = { ratings: number[]; color: string; isHollow?: boolean };
 
 function Series({ ratings, color, isHollow }: SeriesProps): ReactNode {
   const last = ratings.length - 1;
-  const x = (i: number, nudge: number = 0): string =>
-    `${(last === 0 ? 50 : 9 + (82 * i) / last) + nudge}%`;
+  const x = (i: number): number =>
+    WIDTH * (last === 0 ? 0.5 : 0.09 + (0.82 * i) / last);
+  const points = ratings.map((rating, i) => `${x(i)} ${y(rating)}`);
+  const r = isHollow ? 5.5 : 3.5;
+  const dot = `m${-r} 0a${r} ${r} 0 1 0 ${2 * r} 0a${r} ${r} 0 1 0 ${-2 * r} 0`;
   return (
     <G>
-      {ratings.slice(1).map((rating, i) => (
-        <Line
-          key={i}
-          x1={x(i)}
-          y1={y(ratings[i]!)}
-          x2={x(i + 1)}
-          y2={y(rating)}
-          stroke={color}
-          strokeWidth={2}
-        />
-      ))}
-      {ratings.map((rating, i) => (
-        <Circle
-          key={i}
-          cx={x(i)}
-          cy={y(rating)}
-          r={isHollow ? 5.5 : 3.5}
-          fill={isHollow ? colors.quiet : color}
-          stroke={color}
-          strokeWidth={2}
-        />
-      ))}
+      <Path
+        d={`M${points.join('L')}`}
+        fill="none"
+        stroke={color}
+        strokeWidth={2}
+      />
+      <Path
+        d={points.map((point) => `M${point}${dot}`).join('')}
+        fill={isHollow ? colors.quiet : color}
+        stroke={color}
+        strokeWidth={2}
+      />
       {[...new Set([0, last])].map((i) => (
         <SvgText
           key={i}
-          x={x(i, i === last ? 6 : -6)}
+          x={x(i) + (i === last ? 19 : -19)}
           y={y(ratings[i]!) + 4.5}
           fill={color}
           fontFamily="SourceSans3_400Regular"
@@ -83,10 +77,12 @@ export function AttemptChart({ attempts }: { attempts: Attempt[] }): ReactNode {
           <Caption tone="happened">felt</Caption>
         </View>
       </Spread>
-      <Svg width="100%" height={HEIGHT}>
-        <Series ratings={feared} color={colors.feared} isHollow />
-        <Series ratings={felt} color={colors.happened} />
-      </Svg>
+      <View style={{ aspectRatio: WIDTH / HEIGHT }}>
+        <Svg width="100%" height="100%" viewBox={`0 0 ${WIDTH} ${HEIGHT}`}>
+          <Series ratings={feared} color={colors.feared} isHollow />
+          <Series ratings={felt} color={colors.happened} />
+        </Svg>
+      </View>
       {shown.length === 1 && (
         <Caption>Repeat it some time, and see which way the line goes.</Caption>
       )}

@@ -5,7 +5,7 @@ import {
   evidenceSentence,
   evidenceTally,
   meansOf,
-} from './evidence';
+} from './tally';
 
 function summary(app, filter = {}) {
   const tally = evidenceTally(app.journal, { ...ALL_EVIDENCE, ...filter });

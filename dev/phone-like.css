@@ -1,0 +1,18 @@
+html {
+  background: #00121b;
+  color-scheme: dark;
+}
+
+/* A phone's scroll bars float, and take no room from the screen. */
+body * {
+  scrollbar-width: none;
+}
+
+/*
+ * On a phone a covered screen keeps its size. The router's web version takes it
+ * out of the layout, and FlashList then measures each row as 0 and draws them all.
+ */
+#root [aria-hidden='true']:is([style*='display: none'], [style*='z-index: -1']) {
+  display: flex !important;
+  visibility: hidden;
+}
