@@ -27,8 +27,13 @@ const textUpTo = (limit: number): z.ZodString =>
 export const field = {
   id: z.string().min(1).max(200),
   date: z.iso.date(),
-  instant: z.iso
-    .datetime({ offset: true })
+  // Other programs write the same instant with a space for the T, or no colon in its offset.
+  instant: z
+    .string()
+    .overwrite((text) =>
+      text.replace(' ', 'T').replace(/([+-]\d\d)(\d\d)$/, '$1:$2')
+    )
+    .pipe(z.iso.datetime({ offset: true }))
     .transform((text) => new Date(text).toISOString()),
   clockTime: z.iso.time({ precision: -1 }),
   title: textUpTo(80).refine(

@@ -31,13 +31,13 @@ it.each(
     ],
     [
       edited((file) => (file.schemaVersion = 0)),
-      'Its “schemaVersion” is out of range.',
+      'The file: “schemaVersion” is out of range.',
     ],
     [edited((file) => delete file.stamps), 'It has no “stamps” list.'],
     [edited((file) => delete file.settings), "Settings can't be read."],
     [
       edited((file) => (file.settings.reminderTime = '25:00')),
-      "Settings: “reminderTime” isn't a real date or time.",
+      "Settings: “reminderTime” isn't a real time, written HH:mm.",
     ],
     [edited((file) => file.skips.unshift(null)), "Skip 1 can't be read."],
     [withAttempt({ fearLevel: 11 }), 'Attempt 2: “fearLevel” is out of range.'],
@@ -55,11 +55,11 @@ it.each(
     ],
     [
       withAttempt({ date: '2027-02-29' }),
-      "Attempt 2: “date” isn't a real date or time.",
+      "Attempt 2: “date” isn't a real date, written YYYY-MM-DD.",
     ],
     [
       withAttempt({ createdAt: '2027-04-31T10:00:00Z' }),
-      "Attempt 2: “createdAt” isn't a real date or time.",
+      "Attempt 2: “createdAt” isn't a real date and time with its zone.",
     ],
     [
       edited((file) => (file.attempts[1].id = file.attempts[0].id)),
@@ -115,6 +115,7 @@ it.each([
     'nulls left out',
     JSON.stringify(JSON.parse(TEXT), (_, value) => value ?? undefined),
   ],
+  ['times spelled another way', TEXT.replace(/T([\d:]+)\.000Z/g, ' $1+0000')],
   ['times with an offset', TEXT.replaceAll('.000Z', '+00:00')],
   [
     'computed values changed',

@@ -1,5 +1,4 @@
 import { type Instant } from '../dates';
-import { field } from '../fields';
 import {
   buildTables,
   type Rows,
@@ -12,7 +11,12 @@ import { type Settings } from '../model';
 import { type Table } from '../table';
 import { readJson } from './read-json';
 import { nameRow, Refusal, refuseValue } from './refusal';
-import { BACKUP_TABLES, ROW_SCHEMAS, settingsSchema } from './schema';
+import {
+  BACKUP_TABLES,
+  headSchema,
+  ROW_SCHEMAS,
+  settingsSchema,
+} from './schema';
 
 export const MAX_BACKUP_BYTES = 50 * 1024 * 1024;
 
@@ -60,29 +64,24 @@ function readTable<Name extends TableName>(
 }
 
 function readFile(file: unknown): BackupReading {
-  if (
-    !isRecord(file) ||
-    typeof file.schemaVersion !== 'number' ||
-    !BACKUP_TABLES.some((name) => name in file)
-  ) {
+  if (!isRecord(file) || !BACKUP_TABLES.some((name) => name in file)) {
     throw new Refusal("It wasn't made by Daresay.");
   }
-  if (file.schemaVersion > SCHEMA_VERSION) return { status: 'newer' };
-  if (file.schemaVersion !== SCHEMA_VERSION) {
-    throw new Refusal('Its “schemaVersion” is out of range.');
-  }
+  if (Number(file.schemaVersion) > SCHEMA_VERSION) return { status: 'newer' };
 
-  const exportedAt = field.instant.safeParse(file.exportedAt);
-  if (!exportedAt.success) {
-    throw refuseValue('Its “exportedAt” date', exportedAt.error);
-  }
+  const head = headSchema.safeParse(file);
+  if (!head.success) throw refuseValue('The file', head.error);
   const settings = settingsSchema.safeParse(file.settings);
   if (!settings.success) throw refuseValue('Settings', settings.error);
 
   const tables = buildTables((name, empty) => readTable(file, name, empty));
   return {
     status: 'valid',
-    backup: { exportedAt: exportedAt.data, settings: settings.data, tables },
+    backup: {
+      exportedAt: head.data.exportedAt,
+      settings: settings.data,
+      tables,
+    },
   };
 }
 

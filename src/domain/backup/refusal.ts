@@ -22,14 +22,18 @@ const ROW_NAMES: Record<TableName, string> = {
 export const nameRow = (table: TableName, index: number): string =>
   `${ROW_NAMES[table]} ${formatNumber(index + 1)}`;
 
+const FORMAT_FAULTS: Record<string, string> = {
+  date: "isn't a real date, written YYYY-MM-DD",
+  datetime: "isn't a real date and time with its zone",
+  time: "isn't a real time, written HH:mm",
+};
+
 function fault(issue: z.core.$ZodIssue): string {
   switch (issue.code) {
     case 'invalid_type':
       return 'is missing or of the wrong kind';
     case 'invalid_format':
-      return issue.format === 'regex'
-        ? 'is empty'
-        : "isn't a real date or time";
+      return FORMAT_FAULTS[issue.format] ?? 'is empty';
     case 'custom':
       return issue.path[0] === 'id'
         ? 'belongs to a built-in quest'

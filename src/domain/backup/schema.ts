@@ -2,7 +2,7 @@ import { z } from 'zod';
 
 import { isBundled } from '../catalog';
 import { field } from '../fields';
-import { type Rows, type TableName } from '../journal';
+import { type Rows, SCHEMA_VERSION, type TableName } from '../journal';
 import { type Settings, SOURCES } from '../model';
 import { makeAttempt } from '../record-attempt';
 
@@ -18,6 +18,11 @@ const questFacts = {
   stat: field.stat,
   difficulty: field.difficulty,
 };
+
+export const headSchema = z.object({
+  schemaVersion: z.literal(SCHEMA_VERSION),
+  exportedAt: field.instant,
+});
 
 export const settingsSchema: z.ZodType<Settings> = z.object({
   difficulty: field.difficulty,

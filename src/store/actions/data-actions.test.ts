@@ -23,6 +23,19 @@ it('refuses a file over 50 MB without reading it', async () => {
   expect(app.files.picked.read).not.toHaveBeenCalled();
 });
 
+it('still hands over a journal too large to import, and says so', async () => {
+  const app = testApp();
+  const body = '\u0001'.repeat(20_000);
+  const { backup } = await app.choose(await app.exported());
+  const rows = Array.from({ length: 440 }, (_, id) => ({ id, body }));
+  backup.tables.journalEntries = backup.tables.journalEntries.withRows(rows);
+  app.actions.importBackup(backup);
+
+  expect(await app.actions.exportBackup()).toBe(false);
+  expect(app.files.shared).toHaveLength(2);
+  expect(app.state.notice.text).toContain('over the 50 MB');
+});
+
 it('writes the documented keys, and nothing of purchases or the device', async () => {
   const app = testApp({ effects: true });
   app.phone.services.billing.complete('bundle');

@@ -39,10 +39,13 @@ export function dataActions(core: Core): DataActions {
       const { at, today } = core.moment();
       try {
         const { journal, unreadable } = readable();
-        await backupFiles.share(
-          `daresay-backup-${today}.json`,
-          writeBackup(journal, { at, today }, unreadable)
-        );
+        const text = writeBackup(journal, { at, today }, unreadable);
+        await backupFiles.share(`daresay-backup-${today}.json`, text);
+        if (new TextEncoder().encode(text).length > MAX_BACKUP_BYTES) {
+          return core.fail(
+            "That file holds your whole journal, but it's over the 50 MB that Daresay can import."
+          );
+        }
       } catch {
         return core.fail(
           "The backup file couldn't be made. Free up some space on your phone and try again."

@@ -1,7 +1,8 @@
-import { type ComponentProps, type ReactNode, useState } from 'react';
+import { type ComponentProps, type ReactNode } from 'react';
 
 import { Button } from '@/components/ui';
-import { useActions } from '@/store/hooks';
+
+import { useExport } from '../hooks/use-export';
 
 type Props = Pick<ComponentProps<typeof Button>, 'label' | 'variant'> & {
   /** A dialog closes on this, so that nothing is replaced on the strength of a backup that failed. */
@@ -9,15 +10,6 @@ type Props = Pick<ComponentProps<typeof Button>, 'label' | 'variant'> & {
 };
 
 export function ExportButton({ onFailure, ...button }: Props): ReactNode {
-  const { exportBackup } = useActions();
-  const [isBusy, setIsBusy] = useState(false);
-
-  async function run(): Promise<void> {
-    setIsBusy(true);
-    const made = await exportBackup();
-    setIsBusy(false);
-    if (!made) onFailure?.();
-  }
-
+  const { run, isBusy } = useExport(onFailure);
   return <Button variant="outline" {...button} busy={isBusy} onPress={run} />;
 }

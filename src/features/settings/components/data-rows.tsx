@@ -2,11 +2,11 @@ import { type ReactNode, useState } from 'react';
 
 import { SettingRow } from '@/components/ui';
 import { formatDate } from '@/domain/dates';
-import { DeleteAllDialog, useImport } from '@/features/backup';
-import { useActions, useAppState } from '@/store/hooks';
+import { DeleteAllDialog, useExport, useImport } from '@/features/backup';
+import { useAppState } from '@/store/hooks';
 
 export function DataRows(): ReactNode {
-  const { exportBackup } = useActions();
+  const exporting = useExport();
   const lastExportOn = useAppState(
     (state) => state.journal.device.lastExportOn
   );
@@ -22,7 +22,8 @@ export function DataRows(): ReactNode {
             ? `Backup file last made on ${formatDate(lastExportOn, 'full')}. It is safe only if you saved it off this phone.`
             : 'Your journal is only on this phone, and in no cloud backup.'
         }
-        onPress={exportBackup}
+        disabled={exporting.isBusy}
+        onPress={exporting.run}
       />
       <SettingRow
         icon="download"
