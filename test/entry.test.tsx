@@ -7,6 +7,7 @@ import { notificationModules } from '@test/native/notification-modules';
 import { keepOwnModulesOnly } from '@test/native/own-modules-only';
 import {
   configure,
+  fireEvent,
   renderAsync,
   screen,
   waitFor,
@@ -40,7 +41,13 @@ beforeAll(() => {
   keepOwnModulesOnly(Platform.OS);
 });
 
-it('opens a fresh install on onboarding, and tells the glance surfaces', async () => {
+async function press(role, ...names) {
+  for (const name of names)
+    fireEvent.press(await screen.findByRole(role, { name }));
+}
+
+it('takes a fresh install through an attempt and every tab, and tells the glance surfaces', async () => {
+  const complaints = jest.spyOn(console, 'error');
   const register = jest.spyOn(AppRegistry, 'registerComponent');
   jest.requireActual('../index');
 
@@ -49,7 +56,27 @@ it('opens a fresh install on onboarding, and tells the glance surfaces', async (
   const Root = getRoot();
   await renderAsync(<Root />);
 
-  expect(await screen.findByText('Restore from a backup')).toBeOnTheScreen();
+  await press(
+    'button',
+    'Next',
+    'Next',
+    'Next',
+    'I understand',
+    'Begin',
+    /First words/,
+    'Log attempt',
+    /no reply/
+  );
+  await press('radio', '8');
+  await press('button', "I'm going in", 'How did it go?');
+  await press('radio', 'No', '3');
+  await press('button', 'Save');
+  expect(await screen.findByText('+25 XP')).toBeOnTheScreen();
+  await press('button', 'Back to Today');
+  await press('tab', 'Quests', 'Log', 'Settings', 'Progress');
+  expect(await screen.findByText('25 XP · 25 to level 2')).toBeOnTheScreen();
+  expect(complaints).not.toHaveBeenCalled();
+
   await waitFor(() =>
     expect(
       Platform.select({ ios: ios.sendToWatch, android: android.updateWidget })
