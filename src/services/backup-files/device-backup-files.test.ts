@@ -37,18 +37,25 @@ jest.mock('expo-file-system', () => {
     }
     list() {
       if (!this.exists) throw new Error('No such folder');
-      return this.paths.map(
-        (path) =>
-          new Directory(this, path.slice(this.uri.length).split('/')[1]!)
-      );
+      return this.paths.map((path) => {
+        const [, name, inner] = path.slice(this.uri.length).split('/');
+        return inner ? new Directory(this, name!) : new MockFile(path);
+      });
     }
     delete() {
       if (!this.exists) throw new Error('No such folder');
+      if (this.uri.endsWith('-Inbox')) throw new Error('Owned by the system');
       this.paths.forEach((path) => mockDisk.delete(path));
     }
   }
 
   class MockFile extends Entry {
+    get exists() {
+      return mockDisk.has(this.uri);
+    }
+    delete() {
+      mockDisk.delete(this.uri);
+    }
     get size() {
       return Buffer.byteLength(mockDisk.get(this.uri)!);
     }

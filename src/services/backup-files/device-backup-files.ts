@@ -9,13 +9,19 @@ const EXPORT_FOLDER = 'backups';
 // Where expo-document-picker puts its copy, on both platforms.
 const PICKER_FOLDER = 'DocumentPicker';
 
-/** The picker of iOS makes a copy of its own first, in tmp/<bundle id>-Inbox. */
-function systemPickerFolders(): (Directory | File)[] {
+/**
+ * The picker of iOS makes a copy of its own first, in tmp/<bundle id>-Inbox.
+ * That folder is the system's, so only what it holds is ours to delete.
+ */
+function systemPickerCopies(): (Directory | File)[] {
   if (Platform.OS !== 'ios') return [];
   const temporary = new Directory(Paths.document.parentDirectory, 'tmp');
-  return temporary.exists
-    ? temporary.list().filter(({ name }) => name.endsWith('-Inbox'))
-    : [];
+  if (!temporary.exists) return [];
+  return temporary
+    .list()
+    .filter((entry) => entry instanceof Directory)
+    .filter(({ name }) => name.endsWith('-Inbox'))
+    .flatMap((inbox) => inbox.list());
 }
 
 export const deviceBackupFiles: BackupFiles = {
@@ -45,13 +51,13 @@ export const deviceBackupFiles: BackupFiles = {
   },
 
   clearCache() {
-    const folders = [
+    const copies = [
       new Directory(Paths.cache, EXPORT_FOLDER),
       new Directory(Paths.cache, PICKER_FOLDER),
-      ...systemPickerFolders(),
+      ...systemPickerCopies(),
     ];
-    for (const folder of folders) {
-      if (folder.exists) folder.delete();
+    for (const copy of copies) {
+      if (copy.exists) copy.delete();
     }
   },
 };
