@@ -12,7 +12,8 @@ body * {
  * On a phone a covered screen keeps its size. The router's web version takes it
  * out of the layout, and FlashList then measures each row as 0 and draws them all.
  */
-#root [aria-hidden='true']:is([style*='display: none'], [style*='z-index: -1']) {
+#root [aria-hidden='true'][style*='display: none'],
+#root [style*='z-index: -1'] > [aria-hidden='true'] {
   display: flex !important;
   visibility: hidden;
 }

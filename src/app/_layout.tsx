@@ -1,2 +1,5 @@
 export { RenderErrorScreen as ErrorBoundary } from '@/features/backup';
-export { RootLayout as default } from '@/shell/root-layout';
+export {
+  RootLayout as default,
+  ROUTER_SETTINGS as unstable_settings,
+} from '@/shell/root-layout';

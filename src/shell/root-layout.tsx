@@ -13,6 +13,9 @@ const THEME = {
   colors: { ...DarkTheme.colors, background: colors.night },
 };
 
+/** A screen opened by a link has the tabs behind it. */
+export const ROUTER_SETTINGS = { anchor: '(tabs)' };
+
 const JOURNAL_ROUTES = [
   '(tabs)',
   'attempt/[id]',

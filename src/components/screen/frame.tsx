@@ -6,8 +6,10 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { colors, IconButton, Text } from '@/components/ui';
 
+import { Footer } from './footer';
 import { goBack } from './navigation';
 import { useToast } from './toast';
+import { useSystemBack } from './use-system-back';
 
 /** True for screens that the tab bar keeps clear of the home bar. */
 export const AboveTabBar = createContext(false);
@@ -29,7 +31,7 @@ type Props = FrameProps & {
 
 export function Frame({
   back,
-  onBack = goBack,
+  onBack,
   action,
   footer,
   onFooterHeight,
@@ -39,6 +41,7 @@ export function Frame({
   const isTab = use(AboveTabBar);
   const homeBar = isTab ? 0 : insets.bottom;
   const toast = useToast();
+  useSystemBack(onBack);
   return (
     <LinearGradient
       colors={[colors.dusk, colors.night]}
@@ -46,7 +49,11 @@ export function Frame({
     >
       {back !== undefined && (
         <View className="flex-row items-center px-1 pt-2">
-          <IconButton name="arrow-left" label="Back" onPress={onBack} />
+          <IconButton
+            name="arrow-left"
+            label="Back"
+            onPress={onBack ?? goBack}
+          />
           <Text tone="muted" numberOfLines={1} className="flex-1 pr-3">
             {back}
           </Text>
@@ -56,15 +63,10 @@ export function Frame({
       <View className="flex-1">{children}</View>
       {(footer ?? toast) && (
         <KeyboardStickyView enabled={!isTab} offset={{ opened: homeBar }}>
-          <View
-            className="gap-2 bg-night px-4 pb-3 pt-2"
-            onLayout={(event) =>
-              onFooterHeight?.(event.nativeEvent.layout.height)
-            }
-          >
+          <Footer onHeight={onFooterHeight}>
             {toast}
             {footer}
-          </View>
+          </Footer>
         </KeyboardStickyView>
       )}
     </LinearGradient>

@@ -7,7 +7,7 @@ import {
   useRef,
   useState,
 } from 'react';
-import { View } from 'react-native';
+import { Platform, View } from 'react-native';
 
 import { Frame, type FrameProps } from './frame';
 
@@ -64,6 +64,7 @@ export function ListScreen<Item extends { id: string }>({
         onEndReachedThreshold={1}
         maintainVisibleContentPosition={FROM_THE_TOP}
         keyboardShouldPersistTaps="handled"
+        keyboardDismissMode={Platform.OS === 'android' ? 'on-drag' : 'none'}
         automaticallyAdjustKeyboardInsets
         ListHeaderComponent={
           <View className="gap-3 px-4 pb-3 pt-2">

@@ -15,11 +15,10 @@ export const pathTo = (kind: Kind, id: string): string =>
   `/${kind}/${encodeURIComponent(id)}`;
 
 export function goToToday(): void {
-  router.dismissTo('/');
+  if (router.canDismiss()) router.dismissTo('/');
+  else router.navigate('/');
 }
 
-/** A screen opened by a link may have nothing behind it. */
 export function goBack(): void {
   if (router.canGoBack()) router.back();
-  else router.replace('/');
 }

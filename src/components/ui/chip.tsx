@@ -30,7 +30,9 @@ export function Chip({
   return (
     <Pressable role="button" className={chip({ accent, className })} {...props}>
       {leading && <Icon name={leading} color={accent ?? 'muted'} size={15} />}
-      <Text className="shrink">{label}</Text>
+      <Text numberOfLines={5} className="shrink">
+        {label}
+      </Text>
       {trailing && <Icon name={trailing} size={15} />}
     </Pressable>
   );

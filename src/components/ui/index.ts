@@ -3,7 +3,7 @@ export { Card, LinkCard } from './card';
 export { Checkbox } from './checkbox';
 export { Chip } from './chip';
 export { Choices, type ChoicesProps, optionsOf } from './choices';
-export { type Color, colors } from './colors';
+export { colors } from './colors';
 export { ConfirmButton } from './confirm-button';
 export { Dialog } from './dialog';
 export { EmptyState } from './empty-state';

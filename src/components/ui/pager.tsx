@@ -1,8 +1,9 @@
-import { type ReactNode } from 'react';
+import { type ReactNode, useState } from 'react';
 import { View } from 'react-native';
 
 import { IconButton } from './icon';
 import { Heading } from './text';
+import { useAnnouncement } from './use-announcement';
 
 type Props = {
   title: string;
@@ -14,22 +15,28 @@ type Props = {
 };
 
 export function Pager({ title, unit, onStep, ...can }: Props): ReactNode {
+  const [hasStepped, setHasStepped] = useState(false);
+  useAnnouncement(hasStepped ? title : undefined);
+
+  function step(by: -1 | 1): void {
+    setHasStepped(true);
+    onStep(by);
+  }
+
   return (
     <View className="flex-row items-center">
       <IconButton
         name="chevron-left"
         label={`Previous ${unit}`}
         disabled={!can.hasPrevious}
-        onPress={() => onStep(-1)}
+        onPress={() => step(-1)}
       />
-      <Heading aria-live="polite" className="flex-1 text-center">
-        {title}
-      </Heading>
+      <Heading className="flex-1 text-center">{title}</Heading>
       <IconButton
         name="chevron-right"
         label={`Next ${unit}`}
         disabled={!can.hasNext}
-        onPress={() => onStep(1)}
+        onPress={() => step(1)}
       />
     </View>
   );
