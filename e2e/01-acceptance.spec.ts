@@ -49,6 +49,8 @@ test('3: the stamp outlives its only attempt', async ({ app }) => {
   await app.tap('Delete attempt');
   await app.tap('Delete');
   await app.sees('Your evidence starts with your first attempt.');
+  await app.tap("See today's quests");
+  await app.sees('Within reach today');
 
   await app.tab('Progress');
   await app.sees(/^0 XP/);

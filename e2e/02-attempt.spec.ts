@@ -89,6 +89,42 @@ test('a double tap on Save makes one record, with no pulse when haptics are off'
   expect((await app.stored()).attempts).toHaveLength(1);
 });
 
+test('the second half of a double tap does not carry through to the next screen', async ({
+  app,
+  page,
+}) => {
+  await app.fillAttempt(TABLE);
+  await app.button('Save').hover();
+  await page.clock.pauseAt('2027-01-21T13:00:00Z');
+  for (let tap = 0; tap < 2; tap++) {
+    await page.mouse.down();
+    await page.mouse.up();
+    await page.clock.runFor(160);
+    await app.sees('+35 XP');
+  }
+  await expect(page).toHaveURL('/celebration');
+});
+
+test('a note rewritten in the journal is not undone by an edit of its attempt', async ({
+  app,
+}) => {
+  await app.fillAttempt(TABLE);
+  await app.tap('Add a journal note');
+  await app.type('Journal note', 'First words');
+  await app.tap('Save');
+  await app.tap('Back to Today');
+  await app.tab('Log');
+  await app.tap(TABLE.title);
+  await app.tap('Edit');
+  await app.choose('Fear level', 4);
+  await app.tap('Edit the journal note');
+  await app.type('Your words', 'Better words');
+  await app.tap('Save');
+  await app.sees('Edit attempt');
+  await app.tap('Save');
+  await app.sees('Better words', '+30 XP');
+});
+
 test('full disk: an error, the form still filled, and no XP', async ({
   app,
   page,

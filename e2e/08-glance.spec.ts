@@ -38,6 +38,7 @@ test('an attempt logged by voice and on the phone can be made one', async ({
   await app.log(TABLE);
   await app.tap(/complete on phone/);
   await app.tap('Same attempt: remove this one');
+  await app.tap('Remove');
   expect(await app.stored()).toMatchObject({
     predictions: [],
     attempts: [{ source: 'phone' }],

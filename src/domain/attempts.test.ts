@@ -122,7 +122,6 @@ describe('editing and deleting', () => {
         outcome: 'didnt_happen',
         fearCameTrue: 'no',
         actualText: 'I left',
-        note: 'Next time',
         date: '2027-01-22',
       })
     );
@@ -137,7 +136,7 @@ describe('editing and deleting', () => {
       },
     ]);
     expect(app.journal.journalEntries.rows()).toMatchObject([
-      { body: 'Next time', attemptId: attempt.id },
+      { body: 'Breathe first', attemptId: attempt.id },
     ]);
     expect(app.journal.checkIns.size).toBe(1);
   });

@@ -1,14 +1,13 @@
 import { unlockAchievements } from './achievements';
 import { type LocalDate, shiftDays } from './dates';
-import { freeNote, setNote } from './entries';
+import { addNote, freeNote } from './entries';
 import { type AttemptForm } from './forms';
 import { type Journal, type Moment } from './journal';
 import { type Attempt, type Prediction, type QuestFacts } from './model';
 import {
   closePrediction,
-  dropPrediction,
   openPrediction,
-  predictionBehind,
+  releasePrediction,
 } from './predictions';
 import { makeAttempt, recordAttempt } from './record-attempt';
 
@@ -40,8 +39,7 @@ export function logAttempt(
   });
   const closed = closePrediction(journal, facts.questId);
   const recorded = recordAttempt(closed, attempt);
-  if (form.note === '') return recorded;
-  return setNote(recorded, { attemptId: id, body: form.note }, moment);
+  return addNote(recorded, { attemptId: id, body: form.note }, moment);
 }
 
 /** Changes anything but the quest and the date. Completing a watch attempt is an edit. */
@@ -58,12 +56,9 @@ export function editAttempt(
       needsCompletion: false,
     })
   );
-  const edited = dropPrediction(
-    { ...journal, attempts },
-    predictionBehind(journal, attempt)
-  );
+  const edited = releasePrediction({ ...journal, attempts }, attempt);
   const note = { attemptId: attempt.id, body: form.note };
-  return unlockAchievements(setNote(edited, note, moment), moment.at);
+  return unlockAchievements(addNote(edited, note, moment), moment.at);
 }
 
 /** Its stamp and achievements stay, and so does its note, as a free entry. */
@@ -79,8 +74,4 @@ export function deleteAttempt(journal: Journal, attempt: Attempt): Journal {
 export const removeDoubleAttempt = (
   journal: Journal,
   attempt: Attempt
-): Journal =>
-  deleteAttempt(
-    dropPrediction(journal, predictionBehind(journal, attempt)),
-    attempt
-  );
+): Journal => releasePrediction(deleteAttempt(journal, attempt), attempt);

@@ -37,6 +37,9 @@ export const shiftMonths = (date: LocalDate, months: number): LocalDate =>
 export const hoursAfter = (at: Instant, hours: number): Instant =>
   addHours(at, hours).toISOString();
 
+export const justAfter = (at: Instant): Instant =>
+  new Date(Date.parse(at) + 1).toISOString();
+
 export const mondayOf = (date: LocalDate): LocalDate =>
   shiftDays(date, 1 - getISODay(noon(date)));
 

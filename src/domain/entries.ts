@@ -36,23 +36,24 @@ export function saveEntry(
 
 export const deleteEntry = (
   journal: Journal,
-  entry: JournalEntry | undefined
+  entry: JournalEntry
 ): Journal => ({
   ...journal,
   journalEntries: journal.journalEntries.remove(entry),
 });
 
-/** Writes, changes or, given no text, removes an attempt's journal note. */
-export function setNote(
+/** Once added, a note is changed only as a journal entry, so that no two drafts compete for it. */
+export function addNote(
   journal: Journal,
   { attemptId, body }: { attemptId: string; body: string },
   moment: Moment
 ): Journal {
-  const note = noteOf(journal, attemptId);
-  if (body === (note?.body ?? '')) return journal;
-  if (body === '') return deleteEntry(journal, note);
-  const form = { body, mood: note?.mood ?? null };
-  return saveEntry(journal, { entry: note ?? { attemptId }, form }, moment);
+  if (body === '') return journal;
+  return saveEntry(
+    journal,
+    { entry: { attemptId }, form: { body, mood: null } },
+    moment
+  );
 }
 
 export function freeNote(journal: Journal, attemptId: string): Journal {

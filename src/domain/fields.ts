@@ -12,7 +12,7 @@ import {
 } from './model';
 
 /** Code points after trimming, so that an emoji counts once. */
-export const countCharacters = (text: string): number =>
+const countCharacters = (text: string): number =>
   text.trim().replace(/[\ud800-\udbff][\udc00-\udfff]/g, '.').length;
 
 const textUpTo = (limit: number): z.ZodString =>

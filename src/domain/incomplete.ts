@@ -19,11 +19,15 @@ export function recentlyIncomplete({ journal, today }: Present): Attempt[] {
   return incompleteAttempts(journal).filter((each) => each.date > tooOld);
 }
 
-/** Whether the phone has an attempt at the same quest on the same day. */
-export const mayBeLoggedTwice = (journal: Journal, attempt: Attempt): boolean =>
-  attempt.needsCompletion &&
-  journal.attempts
+/** The phone's attempt at the same quest on the same day, which this one may repeat. */
+export function doubleOf(
+  journal: Journal,
+  attempt: Attempt
+): Attempt | undefined {
+  if (!attempt.needsCompletion) return undefined;
+  return journal.attempts
     .range(attempt.date)
-    .some(
+    .findLast(
       (other) => other.source === 'phone' && other.questId === attempt.questId
     );
+}

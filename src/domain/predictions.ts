@@ -37,7 +37,7 @@ export const openPrediction = (
 ): Prediction | undefined =>
   openPredictions(journal).find((each) => each.questId === questId);
 
-export const dropPrediction = (
+const dropPrediction = (
   journal: Journal,
   prediction: Prediction | undefined
 ): Journal => ({
@@ -47,6 +47,15 @@ export const dropPrediction = (
 
 export const closePrediction = (journal: Journal, questId: string): Journal =>
   dropPrediction(journal, openPrediction(journal, questId));
+
+/** Drops the prediction behind a tap just completed or removed, unless another tap still needs it. */
+export function releasePrediction(journal: Journal, tap: Attempt): Journal {
+  const prediction = predictionBehind(journal, tap);
+  const isNeeded = incompleteAttempts(journal).some(
+    (other) => predictionBehind(journal, other) === prediction
+  );
+  return isNeeded ? journal : dropPrediction(journal, prediction);
+}
 
 export function goIn(
   journal: Journal,

@@ -1,3 +1,4 @@
+import { justAfter } from './dates';
 import { type RehearsalForm } from './forms';
 import { type Journal, type Moment } from './journal';
 import { type Rehearsal } from './model';
@@ -13,6 +14,9 @@ export function rehearse(
   { questId, form }: { questId: string; form: RehearsalForm },
   { at, newId }: Moment
 ): Journal {
-  const row = { id: newId(), questId, ...form, createdAt: at };
+  // Never before the last one, or a clock set back would hide the new script.
+  const last = lastRehearsal(journal, questId)?.createdAt;
+  const createdAt = last !== undefined && last >= at ? justAfter(last) : at;
+  const row = { id: newId(), questId, ...form, createdAt };
   return { ...journal, rehearsals: journal.rehearsals.put(row) };
 }

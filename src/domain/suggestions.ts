@@ -17,7 +17,7 @@ function hash(text: string): number {
   return (value ^ (value >>> 16)) >>> 0;
 }
 
-export const skippedOn = (journal: Journal, date: LocalDate): string[] =>
+const skippedOn = (journal: Journal, date: LocalDate): string[] =>
   journal.skips.range(date).map((skip) => skip.questId);
 
 function candidateIds({ journal, today, packs }: Present): string[] {

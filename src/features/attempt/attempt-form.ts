@@ -6,16 +6,13 @@ export type AttemptDraft = DraftForm<AttemptFormInput, AttemptForm>;
 export type AttemptFormApi = AttemptDraft['form'];
 
 /** The form filled with what is known so far. No rating is ever preselected. */
-export const formFrom = (
-  known: Partial<Account> = {},
-  note: string = ''
-): AttemptFormInput => ({
+export const formFrom = (known: Partial<Account> = {}): AttemptFormInput => ({
   fearText: known.fearText ?? '',
   fearLevel: known.fearLevel ?? null,
   outcome: known.outcome ?? null,
   fearCameTrue: known.fearCameTrue ?? null,
   actualDiscomfort: known.actualDiscomfort ?? null,
   actualText: known.actualText ?? '',
-  note,
+  note: '',
   date: null,
 });

@@ -1,7 +1,7 @@
 import { happened, wentWorse } from '@/domain/evidence';
 import { type Attempt } from '@/domain/model';
 
-/** Honest about how it went: only an attempt that was no worse than feared is called a win. */
+/** Honest about how it went: an attempt that hurt is never called a win. */
 export function greetingFor(attempt: Attempt): {
   title: string;
   body?: string;
@@ -22,6 +22,12 @@ export function greetingFor(attempt: Attempt): {
     return {
       title: 'It happened, and you got through it.',
       body: "That's worth knowing too.",
+    };
+  }
+  if ((attempt.actualDiscomfort ?? 0) >= 8) {
+    return {
+      title: 'That was hard, and you did it.',
+      body: 'Give yourself a little time to settle.',
     };
   }
   return { title: "You tried.\nThat's the win." };

@@ -2,7 +2,7 @@ import record from '@test/fixtures/inbox-record.json';
 import { form, QUEST, testApp } from '@test/test-app';
 
 import { questsFrom } from '@/domain/catalog';
-import { mayBeLoggedTwice, recentlyIncomplete } from '@/domain/incomplete';
+import { doubleOf, recentlyIncomplete } from '@/domain/incomplete';
 import { openPredictions, predictionBehind } from '@/domain/predictions';
 
 const file = (fields = {}, name = 'tap.json') => ({
@@ -147,7 +147,37 @@ it('suspects a double only for the same quest and date on the phone', async () =
   const attempt = await deliver(app, file());
   app.log(QUEST.resilience1);
   app.log(QUEST.boldness2, { date: '2027-01-20' });
-  expect(mayBeLoggedTwice(app.journal, attempt)).toBe(false);
-  app.log(QUEST.boldness2);
-  expect(mayBeLoggedTwice(app.journal, attempt)).toBe(true);
+  expect(doubleOf(app.journal, attempt)).toBeUndefined();
+  const onPhone = app.log(QUEST.boldness2);
+  expect(doubleOf(app.journal, attempt)).toBe(onPhone);
+});
+
+it('moves what was typed for a prediction to the form that completes its tap', async () => {
+  const app = testApp();
+  app.goIn(QUEST.boldness2);
+  app.drafts.keep(`attempt/${QUEST.boldness2}`, {
+    outcome: 'no',
+    actualText: 'My story',
+  });
+  const { id } = await deliver(app, file());
+  expect(app.drafts.read(`attempt-edit/${id}`)).toEqual({
+    actualText: 'My story',
+  });
+  expect(app.drafts.read(`attempt/${QUEST.boldness2}`)).toBeUndefined();
+});
+
+it('keeps a prediction until the last tap after it is completed', async () => {
+  const app = testApp();
+  app.goIn(QUEST.boldness2);
+  app.actions.quickLog({
+    id: 'earlier',
+    questId: QUEST.boldness2,
+    outcome: 'didnt_happen',
+  });
+  await deliver(app, file());
+  const left = app.journal.attempts.rows().map((tap) => {
+    app.actions.editAttempt(tap, form());
+    return app.journal.predictions.size;
+  });
+  expect(left).toEqual([1, 0]);
 });

@@ -3,6 +3,7 @@ import {
   readInboxRecord,
   receiveRecord,
 } from '@/domain/inbox';
+import { openPrediction } from '@/domain/predictions';
 import { type InboxFile } from '@/services/glance/glance';
 
 import { type Core } from '../core';
@@ -14,16 +15,30 @@ export type InboxActions = {
   quickLog(tap: Pick<InboxRecord, 'id' | 'questId' | 'outcome'>): boolean;
 };
 
-export function inboxActions({ commit, services, state }: Core): InboxActions {
-  const { glance } = services;
+export function inboxActions(core: Core): InboxActions {
+  const { commit, drafts, state } = core;
+  const { glance } = core.services;
+
+  function receive(record: InboxRecord): boolean {
+    const waiting = (): unknown =>
+      openPrediction(state.getState().journal, record.questId);
+    const before = waiting();
+    if (!commit((journal, { at }) => receiveRecord(journal, record, at)))
+      return false;
+    if (waiting() !== before) {
+      // The tap answered the prediction, so what was typed for it moves to the form that completes the tap.
+      const key = `attempt/${record.questId}` as const;
+      const { outcome, date, ...typed } = drafts.read(key) ?? {};
+      if (drafts.keep(`attempt-edit/${record.id}`, typed)) drafts.drop(key);
+    }
+    return true;
+  }
 
   /** A file goes only after its save, so a kill in between delivers it again. */
   async function take({ name, text }: InboxFile): Promise<void> {
     const record = readInboxRecord(text);
     if (!record) return glance.setAside(name);
-    if (commit((journal, { at }) => receiveRecord(journal, record, at))) {
-      await glance.acknowledge(name);
-    }
+    if (receive(record)) await glance.acknowledge(name);
   }
 
   return {
@@ -34,13 +49,9 @@ export function inboxActions({ commit, services, state }: Core): InboxActions {
       await Promise.allSettled((await glance.readInbox()).map(take));
     }),
 
-    quickLog: (tap) =>
-      commit((journal, { at, today }) =>
-        receiveRecord(
-          journal,
-          { ...tap, source: 'shortcut', tappedAt: at, date: today },
-          at
-        )
-      ),
+    quickLog(tap) {
+      const { at, today } = core.moment();
+      return receive({ ...tap, source: 'shortcut', tappedAt: at, date: today });
+    },
   };
 }

@@ -20,6 +20,7 @@ import { Quote } from '@/features/evidence';
 import { useActions, useToday } from '@/store/hooks';
 
 import { type AttemptDraft } from '../attempt-form';
+import { NoteField } from './note-field';
 import { OutcomeFields } from './outcome-fields';
 
 type Props = {
@@ -93,10 +94,15 @@ export function AfterHalf({
         <Title>How did it go?</Title>
       </View>
       <Card edge="feared" className="bg-quiet py-2.5">
-        <Quote lead={`You feared, at ${fearLevel}:`} words={fearText.trim()} />
+        <Quote
+          lead={`You feared, at ${fearLevel}:`}
+          words={fearText.trim()}
+          lines={4}
+        />
       </Card>
       <DraftNotice draft={draft} />
       <OutcomeFields form={draft.form} />
+      <NoteField form={draft.form} />
     </Screen>
   );
 }

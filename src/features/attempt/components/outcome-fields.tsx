@@ -1,8 +1,8 @@
-import { type ReactNode, useState } from 'react';
+import { type ReactNode } from 'react';
 import { useWatch } from 'react-hook-form';
 
 import { FormChoices, FormScale, FormText } from '@/components/form';
-import { Button, Note, optionsOf } from '@/components/ui';
+import { Note, optionsOf } from '@/components/ui';
 import { OUTCOME_HINT, OUTCOME_LABELS, VERDICT_LABELS } from '@/domain/labels';
 import { OUTCOMES, VERDICTS } from '@/domain/model';
 
@@ -11,7 +11,6 @@ import { type AttemptFormApi } from '../attempt-form';
 export function OutcomeFields({ form }: { form: AttemptFormApi }): ReactNode {
   const { control } = form;
   const outcome = useWatch({ control, name: 'outcome' });
-  const [hasNote, setHasNote] = useState(form.getValues('note') !== '');
   return (
     <>
       <FormChoices
@@ -50,23 +49,6 @@ export function OutcomeFields({ form }: { form: AttemptFormApi }): ReactNode {
         label="What actually happened"
         optional
       />
-      {hasNote ? (
-        <FormText
-          control={control}
-          name="note"
-          label="Journal note"
-          placeholder="What do you want to remember?"
-          optional
-        />
-      ) : (
-        <Button
-          variant="link"
-          icon="edit-3"
-          label="Add a journal note"
-          className="self-start"
-          onPress={() => setHasNote(true)}
-        />
-      )}
     </>
   );
 }

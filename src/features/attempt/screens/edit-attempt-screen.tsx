@@ -14,6 +14,7 @@ import { useActions, useJournal } from '@/store/hooks';
 
 import { formFrom } from '../attempt-form';
 import { FearFields } from '../components/fear-fields';
+import { NoteField } from '../components/note-field';
 import { OutcomeFields } from '../components/outcome-fields';
 import { useFearChips } from '../hooks/use-fear-chips';
 
@@ -23,10 +24,7 @@ function EditAttempt({ attempt }: { attempt: Attempt }): ReactNode {
   const draft = useDraftForm(
     `attempt-edit/${attempt.id}`,
     attemptForm,
-    formFrom(
-      { ...attempt, ...predictionBehind(journal, attempt) },
-      noteOf(journal, attempt.id)?.body
-    )
+    formFrom({ ...attempt, ...predictionBehind(journal, attempt) })
   );
   const save = (): void =>
     draft.submit((form) => editAttempt(attempt, form), goBack);
@@ -43,6 +41,7 @@ function EditAttempt({ attempt }: { attempt: Attempt }): ReactNode {
       <DraftNotice draft={draft} />
       <FearFields form={draft.form} chips={useFearChips(attempt.questId)} />
       <OutcomeFields form={draft.form} />
+      <NoteField form={draft.form} saved={noteOf(journal, attempt.id)} />
     </Screen>
   );
 }

@@ -21,14 +21,16 @@ import { happened } from '@/domain/evidence';
 import { checkInForm } from '@/domain/forms';
 import { OUTCOME_LABELS } from '@/domain/labels';
 import { type Attempt } from '@/domain/model';
+import { predictionBehind } from '@/domain/predictions';
 import { GapBars, Quote } from '@/features/evidence';
-import { useActions, useToday } from '@/store/hooks';
+import { useActions, usePresent } from '@/store/hooks';
 
 type Props = { attempt: Attempt; heading: string; onSaved: () => void };
 
 export function CheckInForm({ attempt, heading, onSaved }: Props): ReactNode {
   const { checkIn, putOffCheckIn } = useActions();
-  const today = useToday();
+  const { journal, today } = usePresent();
+  const { fearText } = predictionBehind(journal, attempt) ?? attempt;
   const draft = useDraftForm(`check-in/${attempt.id}`, checkInForm, {
     rating: null,
     text: '',
@@ -57,11 +59,12 @@ export function CheckInForm({ attempt, heading, onSaved }: Props): ReactNode {
           <Pill label={OUTCOME_LABELS[attempt.outcome]} />
         </Spread>
         <Text variant="display">{attempt.questTitle}</Text>
-        <Quote lead="You feared" tone="feared" words={attempt.fearText} />
+        <Quote lead="You feared" tone="feared" words={fearText} lines={6} />
         <Quote
           lead="What happened"
           tone="happened"
           words={attempt.actualText}
+          lines={6}
         />
         {!attempt.needsCompletion && <GapBars attempt={attempt} />}
       </Card>

@@ -1,22 +1,31 @@
 import { type ReactNode } from 'react';
 
-import { Button, Card, Text } from '@/components/ui';
-import { mayBeLoggedTwice } from '@/domain/incomplete';
+import { Card, ConfirmButton, Text } from '@/components/ui';
+import { formatTime } from '@/domain/dates';
+import { doubleOf } from '@/domain/incomplete';
+import { OUTCOME_LABELS } from '@/domain/labels';
 import { type Attempt } from '@/domain/model';
 import { useActions, useJournal } from '@/store/hooks';
+
+const describe = ({ outcome, createdAt }: Attempt): string =>
+  `“${OUTCOME_LABELS[outcome]}” at ${formatTime(createdAt)}`;
 
 type Props = { attempt: Attempt; onRemoved: () => void };
 
 export function DoubleNotice({ attempt, onRemoved }: Props): ReactNode {
   const { removeDoubleAttempt } = useActions();
-  if (!mayBeLoggedTwice(useJournal(), attempt)) return null;
+  const onPhone = doubleOf(useJournal(), attempt);
+  if (!onPhone) return null;
   return (
     <Card className="gap-3">
-      <Text>You also logged this quest on your phone that day.</Text>
-      <Button
+      <Text>{`You also logged this quest on your phone for that day: ${describe(onPhone)}.`}</Text>
+      <ConfirmButton
         variant="outline"
         label="Same attempt: remove this one"
-        onPress={() => removeDoubleAttempt(attempt) && onRemoved()}
+        question="Remove this one?"
+        consequence={`${describe(attempt)} will go, with its XP and anything written for it. ${describe(onPhone)} stays.`}
+        confirmLabel="Remove"
+        onConfirm={() => removeDoubleAttempt(attempt) && onRemoved()}
       />
     </Card>
   );

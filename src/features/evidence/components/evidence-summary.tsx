@@ -18,7 +18,7 @@ export function EvidenceSummary({ tally }: { tally: Tally }): ReactNode {
       <Text tone="muted">
         {means
           ? `On average you feared ${fear} and felt ${felt}.`
-          : `Average fear ${fear} · average discomfort ${felt}`}
+          : `Average fear: ${fear}\nAverage discomfort: ${felt}`}
       </Text>
     </Card>
   );

@@ -2,6 +2,12 @@ import { type ReactNode } from 'react';
 
 import { Text, type Tone } from '@/components/ui';
 
+const RIGHT_TO_LEFT = /[\u0590-\u08ff]/;
+
+/** Keeps right-to-left words in their own order inside an English sentence. */
+const isolate = (words: string): string =>
+  RIGHT_TO_LEFT.test(words) ? `\u2068${words}\u2069` : words;
+
 type Props = { lead: string; words: string; tone?: Tone; lines?: number };
 
 /** The person's own words after a short lead. Nothing shows when there are none. */
@@ -15,7 +21,7 @@ export function Quote({
   return (
     <Text numberOfLines={lines}>
       <Text tone={tone}>{lead}</Text>
-      {` “${words}”`}
+      {` “${isolate(words)}”`}
     </Text>
   );
 }

@@ -13,9 +13,11 @@ export function StatChart({ totals }: { totals: StatTotal[] }): ReactNode {
   return (
     <Card accessible role="img" aria-label={`XP by stat: ${spoken.join(', ')}`}>
       <View aria-hidden className="flex-row gap-3">
-        <View className="gap-1">
+        <View className="shrink gap-1">
           {totals.map(({ stat }) => (
-            <Text key={stat}>{STAT_LABELS[stat]}</Text>
+            <Text key={stat} numberOfLines={1} adjustsFontSizeToFit>
+              {STAT_LABELS[stat]}
+            </Text>
           ))}
         </View>
         <View className="flex-1 gap-1">

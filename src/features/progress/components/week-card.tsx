@@ -8,10 +8,8 @@ import { type Week } from '@/domain/week';
 import { describeGap } from '../describe-gap';
 
 export function WeekCard({ week }: { week: Week }): ReactNode {
-  const parts = [
-    plural(week.attempts.length, 'attempt'),
-    plural(week.yeses, 'yes', 'yeses'),
-  ];
+  const parts = [plural(week.attempts.length, 'attempt')];
+  if (week.yeses > 0) parts.push(plural(week.yeses, 'yes', 'yeses'));
   if (week.meanGap !== undefined) parts.push(describeGap(week.meanGap));
   return (
     <LinkCard edge="happened" onPress={() => router.navigate('/week')}>

@@ -79,7 +79,11 @@ export function QuestEditor({
         control={control}
         name="difficulty"
         render={({ field }) => (
-          <DifficultyPicker value={field.value} onChange={field.onChange} />
+          <DifficultyPicker
+            below={about?.larger?.difficulty}
+            value={field.value}
+            onChange={field.onChange}
+          />
         )}
       />
       {children}

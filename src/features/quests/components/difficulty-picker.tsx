@@ -6,22 +6,27 @@ import { DIFFICULTIES, type Difficulty } from '@/domain/model';
 
 type Props = {
   hint?: string;
+  /** Offers only the levels under this one. */
+  below?: number;
   value: Difficulty;
   onChange: (value: Difficulty) => void;
 };
 
-export function DifficultyPicker({ hint, value, onChange }: Props): ReactNode {
+export function DifficultyPicker({
+  hint,
+  below = Infinity,
+  value,
+  onChange,
+}: Props): ReactNode {
   return (
     <Field label="Difficulty" hint={hint}>
       <Choices
         label="Difficulty"
-        options={optionsOf(DIFFICULTIES)}
+        options={optionsOf(DIFFICULTIES.filter((level) => level < below))}
         value={value}
         onChange={onChange}
       />
-      <Caption tone="cream" aria-live="polite">
-        {DIFFICULTY_MEANINGS[value]}
-      </Caption>
+      <Caption tone="cream">{DIFFICULTY_MEANINGS[value]}</Caption>
     </Field>
   );
 }
