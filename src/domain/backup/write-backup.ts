@@ -19,7 +19,8 @@ export function writeBackup(
     ),
     attempts: journal.attempts
       .rows()
-      .map((attempt) => ({ ...attempt, checkInStatus: statusOf(attempt) })),
+      // The status goes first: a key added after a spread makes a slower object.
+      .map((attempt) => ({ checkInStatus: statusOf(attempt), ...attempt })),
     statTotals: statTotals(journal),
     unreadable,
   });
