@@ -29,7 +29,7 @@ type Props = {
 export function Stamp({ size, figure, caption, isBlank }: Props): ReactNode {
   const fontSize = size * Math.min(0.38, 0.95 / String(figure).length);
   // No two neighbours land at quite the same angle.
-  const tilt = ((figure * 7) % 17) - 10;
+  const tilt = [-9, 6, -5, 9, -7][figure % 5];
   return (
     <View
       aria-hidden

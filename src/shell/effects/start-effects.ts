@@ -1,3 +1,4 @@
+import { ALL_EVIDENCE, evidenceTally } from '@/domain/tally';
 import { type AppStore } from '@/store/app-store';
 
 import { watchMidnight } from './midnight';
@@ -21,6 +22,8 @@ export function startEffects(store: AppStore): () => void {
     void actions.drainInbox();
     void reminders();
     void snapshot.publish();
+    // Counted ahead, so that the first tap on Log does not pay for years of attempts.
+    evidenceTally(state.getState().journal, ALL_EVIDENCE);
   }
 
   function catchUpSoon(): void {
