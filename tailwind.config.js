@@ -14,7 +14,7 @@ module.exports = {
     colors,
     screens: { roomy: '360px' },
     spacing: Object.fromEntries(steps.map((step) => [step, `${step * 4}px`])),
-    borderRadius: { md: '6px', xl: '12px', '2xl': '16px', '3xl': '24px', full: '9999px' },
+    borderRadius: { xl: '12px', '2xl': '16px', '3xl': '24px', full: '9999px' },
     fontFamily: {
       body: ['SourceSans3_400Regular'],
       strong: ['SourceSans3_600SemiBold'],
