@@ -1,13 +1,11 @@
 // @ts-check
-const { join } = require('node:path');
-
 const {
   AndroidConfig,
   withAndroidManifest,
-  withDangerousMod,
   withPlugins,
-  XML,
 } = require('expo/config-plugins');
+
+const withAndroidXml = require('./with-android-xml');
 
 /** @import { ConfigPlugin } from 'expo/config-plugins' */
 
@@ -21,42 +19,34 @@ const SHORTCUTS = [
  * Written here and not in the module, since it must spell out the application id.
  * @type {ConfigPlugin}
  */
-const withShortcutsFile = (config) =>
-  withDangerousMod(config, [
-    'android',
-    async (mod) => {
-      const shortcut = SHORTCUTS.map(({ id, link }) => ({
-        $: {
-          'android:shortcutId': id,
-          'android:icon': `@drawable/${id}`,
-          'android:shortcutShortLabel': `@string/${id}`,
-        },
-        intent: {
-          $: {
-            'android:action': 'android.intent.action.VIEW',
-            'android:data': link,
-            'android:targetPackage': mod.android?.package,
-            'android:targetClass': 'app.daresay.glance.ShortcutActivity',
-          },
-        },
-      }));
-      await XML.writeXMLAsync({
-        path: join(
-          mod.modRequest.platformProjectRoot,
-          'app/src/main/res/xml/shortcuts.xml'
-        ),
-        xml: {
-          shortcuts: {
-            $: {
-              'xmlns:android': 'http://schemas.android.com/apk/res/android',
-            },
-            shortcut,
-          },
-        },
-      });
-      return mod;
+const withShortcutsFile = (config) => {
+  const shortcut = SHORTCUTS.map(({ id, link }) => ({
+    $: {
+      'android:shortcutId': id,
+      'android:icon': `@drawable/${id}`,
+      'android:shortcutShortLabel': `@string/${id}`,
     },
-  ]);
+    intent: {
+      $: {
+        'android:action': 'android.intent.action.VIEW',
+        'android:data': link,
+        'android:targetPackage': config.android?.package,
+        'android:targetClass': 'app.daresay.glance.ShortcutActivity',
+      },
+    },
+  }));
+  return withAndroidXml(config, {
+    path: 'app/src/main/res/xml/shortcuts.xml',
+    xml: {
+      shortcuts: {
+        $: {
+          'xmlns:android': 'http://schemas.android.com/apk/res/android',
+        },
+        shortcut,
+      },
+    },
+  });
+};
 
 /** @type {ConfigPlugin} */
 const withShortcutsOnLauncher = (config) =>

@@ -1,7 +1,7 @@
 // @ts-check
-const { join } = require('node:path');
+const { AndroidConfig } = require('expo/config-plugins');
 
-const { AndroidConfig, withDangerousMod, XML } = require('expo/config-plugins');
+const withAndroidXml = require('./with-android-xml');
 
 /** @import { ConfigPlugin } from 'expo/config-plugins' */
 
@@ -40,32 +40,23 @@ const UNUSED = [
  * @type {ConfigPlugin}
  */
 const withOfflineRelease = (config) =>
-  withDangerousMod(config, [
-    'android',
-    async (mod) => {
-      await XML.writeXMLAsync({
-        path: join(
-          mod.modRequest.platformProjectRoot,
-          'app/src/release/AndroidManifest.xml'
-        ),
-        xml: {
-          manifest: {
-            $: {
-              'xmlns:android': 'http://schemas.android.com/apk/res/android',
-              'xmlns:tools': 'http://schemas.android.com/tools',
-            },
-            'uses-permission': {
-              $: {
-                'android:name': 'android.permission.INTERNET',
-                'tools:node': 'remove',
-              },
-            },
+  withAndroidXml(config, {
+    path: 'app/src/release/AndroidManifest.xml',
+    xml: {
+      manifest: {
+        $: {
+          'xmlns:android': 'http://schemas.android.com/apk/res/android',
+          'xmlns:tools': 'http://schemas.android.com/tools',
+        },
+        'uses-permission': {
+          $: {
+            'android:name': 'android.permission.INTERNET',
+            'tools:node': 'remove',
           },
         },
-      });
-      return mod;
+      },
     },
-  ]);
+  });
 
 /** @type {ConfigPlugin} */
 const withFewestPermissions = (config) =>

@@ -1,13 +1,11 @@
 // @ts-check
-const { join } = require('node:path');
-
 const {
   AndroidConfig,
   withAndroidManifest,
-  withDangerousMod,
   withPlugins,
-  XML,
 } = require('expo/config-plugins');
+
+const withAndroidXml = require('./with-android-xml');
 
 /** @import { ConfigPlugin } from 'expo/config-plugins' */
 
@@ -19,24 +17,15 @@ const EVERYTHING = {
 
 /** @type {ConfigPlugin} */
 const withRulesFile = (config) =>
-  withDangerousMod(config, [
-    'android',
-    async (mod) => {
-      await XML.writeXMLAsync({
-        path: join(
-          mod.modRequest.platformProjectRoot,
-          'app/src/main/res/xml/data_extraction_rules.xml'
-        ),
-        xml: {
-          'data-extraction-rules': {
-            'cloud-backup': EVERYTHING,
-            'device-transfer': EVERYTHING,
-          },
-        },
-      });
-      return mod;
+  withAndroidXml(config, {
+    path: 'app/src/main/res/xml/data_extraction_rules.xml',
+    xml: {
+      'data-extraction-rules': {
+        'cloud-backup': EVERYTHING,
+        'device-transfer': EVERYTHING,
+      },
     },
-  ]);
+  });
 
 /** @type {ConfigPlugin} */
 const withRulesInManifest = (config) =>
