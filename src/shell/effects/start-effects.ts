@@ -16,14 +16,18 @@ export function startEffects(store: AppStore): () => void {
   const snapshot = snapshotSync(store);
   let timer: ReturnType<typeof setTimeout> | undefined;
 
-  function catchUp(): void {
+  function followJournal(): void {
     clearTimeout(timer);
     actions.secure();
-    void actions.drainInbox();
     void reminders();
     void snapshot.publish();
     // Counted ahead, so that the first tap on Log does not pay for years of attempts.
     evidenceTally(state.getState().journal, ALL_EVIDENCE);
+  }
+
+  function catchUp(): void {
+    void actions.drainInbox();
+    followJournal();
   }
 
   function catchUpSoon(): void {
@@ -43,7 +47,9 @@ export function startEffects(store: AppStore): () => void {
     watchMidnight(store),
     expireNotices(store),
     services.billing.onReport(actions.takeStoreReport),
-    services.glance.onInbox(() => void actions.drainInbox().then(catchUp)),
+    services.glance.onInbox(
+      () => void actions.drainInbox().then(followJournal)
+    ),
     // Timers stop in the background, so what is waiting runs on the way out.
     services.lifecycle.onChange((inFront) => (inFront ? arrive() : catchUp())),
     state.subscribe((now, before) => {
