@@ -1,4 +1,5 @@
 import { z } from 'zod';
+import { shallow } from 'zustand/vanilla/shallow';
 
 import { applyReport, ownedPacks } from '@/domain/entitlements';
 import { parseJson } from '@/domain/json';
@@ -51,10 +52,12 @@ export function purchaseActions(core: Core): PurchaseActions {
 
   function takeStoreReport(report: StoreReport): void {
     entitlements = applyReport(entitlements, report);
-    state.setState({
-      packs: ownedPacks(entitlements),
+    const owned = ownedPacks(entitlements);
+    // A report comes on every foreground, and a new array would redraw every screen.
+    state.setState(({ packs }) => ({
+      packs: shallow(packs, owned) ? packs : owned,
       pendingProducts: report.pending,
-    });
+    }));
     core.note();
     // The store hands an unfinished purchase over again, so both steps get another try.
     if (succeeds(() => cache.set(CACHE_KEY, JSON.stringify(entitlements)))) {
