@@ -25,6 +25,11 @@ export type DataActions = {
   readableJournal(): Journal;
 };
 
+// A code unit is at most three bytes, so most backups need no second encoding.
+const isTooLargeToImport = (text: string): boolean =>
+  text.length * 3 > MAX_BACKUP_BYTES &&
+  new TextEncoder().encode(text).length > MAX_BACKUP_BYTES;
+
 export function dataActions(core: Core): DataActions {
   const { drafts, services, state, vault } = core;
   const { backupFiles } = services;
@@ -41,7 +46,7 @@ export function dataActions(core: Core): DataActions {
         const { journal, unreadable } = readable();
         const text = writeBackup(journal, { at, today }, unreadable);
         await backupFiles.share(`daresay-backup-${today}.json`, text);
-        if (new TextEncoder().encode(text).length > MAX_BACKUP_BYTES) {
+        if (isTooLargeToImport(text)) {
           return core.fail(
             "That file holds your whole journal, but it's over the 50 MB that Daresay can import."
           );

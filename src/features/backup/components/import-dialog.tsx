@@ -1,20 +1,51 @@
-import { type ReactNode } from 'react';
+import { type ReactNode, useMemo } from 'react';
 
 import { Button, Dialog, Text } from '@/components/ui';
-import { type BackupReading } from '@/domain/backup/read-backup';
+import { type Backup, type BackupReading } from '@/domain/backup/read-backup';
 import { dateOf, formatDate } from '@/domain/dates';
 import { useActions, useAppState, useJournal } from '@/store/hooks';
 
 import { CountTable } from './count-table';
 import { ExportButton } from './export-button';
 
+type ConfirmProps = { backup: Backup; onClose: () => void };
+
+function ConfirmImport({ backup, onClose }: ConfirmProps): ReactNode {
+  const { importBackup, readableJournal } = useActions();
+  const journal = useJournal();
+  const isWhole = useAppState((state) => state.condition === 'whole');
+  const hasNothingToLose = !journal.settings.onboarded && isWhole;
+  // Reading a damaged journal validates every row of both copies.
+  const onPhone = useMemo(
+    () => (isWhole ? journal : readableJournal()),
+    [isWhole, journal, readableJournal]
+  );
+
+  function confirm(): void {
+    onClose();
+    importBackup(backup);
+  }
+
+  return (
+    <Dialog
+      title="Use this backup?"
+      onClose={onClose}
+      action={<Button label="Replace my data" onPress={confirm} />}
+    >
+      <Text tone="muted">
+        {`It was made on ${formatDate(dateOf(backup.exportedAt), 'full')}, and takes the place of everything in the app now.`}
+      </Text>
+      <CountTable columns={{ 'This phone': onPhone, Backup: backup.tables }} />
+      {!hasNothingToLose && (
+        <ExportButton label="Export first" onFailure={onClose} />
+      )}
+    </Dialog>
+  );
+}
+
 type Props = { reading: BackupReading; onClose: () => void };
 
 export function ImportDialog({ reading, onClose }: Props): ReactNode {
-  const { importBackup, readableJournal } = useActions();
-  const isWhole = useAppState((state) => state.condition === 'whole');
-  const hasNothingToLose = !useJournal().settings.onboarded && isWhole;
-
   if (reading.status !== 'valid') {
     const [title, cause] =
       reading.status === 'newer'
@@ -31,28 +62,5 @@ export function ImportDialog({ reading, onClose }: Props): ReactNode {
     );
   }
 
-  const { backup } = reading;
-
-  function confirm(): void {
-    onClose();
-    importBackup(backup);
-  }
-
-  return (
-    <Dialog
-      title="Use this backup?"
-      onClose={onClose}
-      action={<Button label="Replace my data" onPress={confirm} />}
-    >
-      <Text tone="muted">
-        {`It was made on ${formatDate(dateOf(backup.exportedAt), 'full')}, and takes the place of everything in the app now.`}
-      </Text>
-      <CountTable
-        columns={{ 'This phone': readableJournal(), Backup: backup.tables }}
-      />
-      {!hasNothingToLose && (
-        <ExportButton label="Export first" onFailure={onClose} />
-      )}
-    </Dialog>
-  );
+  return <ConfirmImport backup={reading.backup} onClose={onClose} />;
 }
