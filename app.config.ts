@@ -16,6 +16,7 @@ const config: ExpoConfig = {
   userInterfaceStyle: 'dark',
   backgroundColor: palette.night,
   icon: './assets/icon.png',
+  experiments: { typedRoutes: true },
   ios: {
     bundleIdentifier: APP_ID,
     appleTeamId: process.env.APPLE_TEAM_ID,

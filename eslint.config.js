@@ -11,9 +11,9 @@ const LAYERS = [
   'features',
   'components',
   'store',
+  'services',
   'domain',
   'content',
-  'services',
 ];
 
 const FEATURES = require('node:fs').readdirSync(`${__dirname}/src/features`);

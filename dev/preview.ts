@@ -1,7 +1,7 @@
-import { localDate } from '@/domain/dates';
+import { localDate } from '@/domain/calendar/dates';
 import { deviceLifecycle } from '@/services/lifecycle/device-lifecycle';
 import { openDrafts } from '@/store/drafts';
-import { Vault } from '@/store/vault/vault';
+import { JournalStorage } from '@/store/storage/journal-storage';
 
 import { sampleJournal } from './samples/sample-journal';
 import { browserFiles } from './stand-ins/browser-files';
@@ -38,10 +38,10 @@ export async function openPreview(): Promise<Preview> {
     },
     async storeSample(size, seed = 1) {
       const today = localDate(services.clock.now());
-      const vault = new Vault(services.storage);
+      const journalStorage = new JournalStorage(services.storage);
       openDrafts(services.storage).destroy();
-      vault.destroy();
-      vault.save(sampleJournal({ size, seed, today }));
+      journalStorage.destroy();
+      journalStorage.save(sampleJournal({ size, seed, today }));
       await values.close();
     },
   };

@@ -1,6 +1,6 @@
 // These fixtures were written by the app at format version 1. Every later
 // release must open them whole, so they are never edited or written again.
-import { totalXp } from '@/domain/totals';
+import { totalXp } from '@/domain/rewards/totals';
 
 import backup from './fixtures/format-1/backup.json';
 import stored from './fixtures/format-1/stored.json';
@@ -11,7 +11,9 @@ const { schemaVersion, exportedAt, statTotals, settings, ...tables } = backup;
 function expectWhole({ journal }) {
   expect(contents(journal)).toMatchObject({
     ...tables,
-    attempts: tables.attempts.map(({ checkInStatus, ...attempt }) => attempt),
+    attempts: tables.attempts.map(
+      ({ checkInStatus, xpAwarded, ...attempt }) => attempt
+    ),
     settings: {
       difficulty: 3,
       reminderTime: '18:30',

@@ -1,8 +1,8 @@
 import * as fc from 'fast-check';
 
-import { availableQuest, JOURNEYS } from '@/domain/catalog';
-import { dueCheckIns } from '@/domain/check-ins';
-import { CHECKLIST, OUTCOMES, STATS } from '@/domain/model';
+import { dueCheckIns } from '@/domain/attempts/check-ins';
+import { CHECKLIST, OUTCOMES, STATS } from '@/domain/journal/model';
+import { availableQuest, JOURNEYS } from '@/domain/quests/catalog';
 
 import { QUEST } from './test-app';
 

@@ -1,10 +1,11 @@
-import { factsOf, findQuest } from '@/domain/catalog';
+import { factsOf, findQuest } from '@/domain/quests/catalog';
 import { startEffects } from '@/shell/effects/start-effects';
 import { createAppStore } from '@/store/app-store';
-import { Vault } from '@/store/vault/vault';
+import { JournalStorage } from '@/store/storage/journal-storage';
 
 import { sampleJournal } from '../dev/samples/sample-journal';
 import { createPhone } from '../dev/stand-ins/phone';
+import { fakeBackupFiles } from './fake-backup-files';
 
 /** Free quests, by difficulty and stat. */
 export const QUEST = {
@@ -40,18 +41,11 @@ export function testApp({
   effects = false,
 } = {}) {
   jest.useFakeTimers({ now: Date.parse(at) });
-  const files = { shared: [], picked: null };
-  const phone = createPhone({
-    values,
-    backupFiles: {
-      share: async (_, text) => void files.shared.push(text),
-      pick: async () => files.picked,
-      clearCache: () => void files.shared.splice(0),
-    },
-  });
+  const { files, backupFiles } = fakeBackupFiles();
+  const phone = createPhone({ values, backupFiles });
   phone.world.setState({ zone });
   if (sample) {
-    new Vault(phone.services.storage).save(
+    new JournalStorage(phone.services.storage).save(
       sampleJournal({ size: sample, seed: 3, today: at.slice(0, 10) })
     );
   }

@@ -1,4 +1,4 @@
-import { router } from 'expo-router';
+import { type Href, router } from 'expo-router';
 import { type ReactNode } from 'react';
 
 export function Section({
@@ -60,5 +60,5 @@ export function Tick({ label, on, onChange }: TickProps): ReactNode {
 }
 
 export function openLink(link: string): void {
-  router.navigate(link.replace('daresay://', '/'));
+  router.navigate(link.replace('daresay://', '/') as Href);
 }

@@ -1,9 +1,9 @@
 import { type ReactNode, useState } from 'react';
 import { useStore } from 'zustand';
 
-import { instant, localDate } from '@/domain/dates';
-import { OUTCOME_LABELS } from '@/domain/labels';
-import { type Outcome, OUTCOMES } from '@/domain/model';
+import { instant, localDate } from '@/domain/calendar/dates';
+import { type Outcome, OUTCOMES } from '@/domain/journal/model';
+import { OUTCOME_LABELS } from '@/domain/words/labels';
 import { type WatchStatus } from '@/services/glance/glance';
 import { glanceFace } from '@/services/glance/glance-face';
 

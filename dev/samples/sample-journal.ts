@@ -1,27 +1,32 @@
-import { logAttempt } from '@/domain/attempts';
-import { factsOf, findQuest, JOURNEYS, questsFrom } from '@/domain/catalog';
-import { checkIn } from '@/domain/check-ins';
-import { saveQuest } from '@/domain/custom-quests';
-import { type LocalDate, shiftDays } from '@/domain/dates';
-import { saveEntry } from '@/domain/entries';
-import { type AttemptForm } from '@/domain/forms';
+import { logAttempt } from '@/domain/attempts/attempts';
+import { checkIn } from '@/domain/attempts/check-ins';
+import { goIn } from '@/domain/attempts/predictions';
+import { type LocalDate, shiftDays } from '@/domain/calendar/dates';
+import { EMPTY_JOURNAL } from '@/domain/journal/empty-journal';
+import { saveEntry } from '@/domain/journal/entries';
+import { type AttemptForm } from '@/domain/journal/forms';
 import {
-  EMPTY_JOURNAL,
   type Journal,
   type Moment,
   withDevice,
   withSettings,
-} from '@/domain/journal';
+} from '@/domain/journal/journal';
 import {
   MOODS,
   type Outcome,
   type Quest,
   type QuestFacts,
   type Verdict,
-} from '@/domain/model';
-import { goIn } from '@/domain/predictions';
-import { rehearse } from '@/domain/rehearsals';
-import { skipQuest } from '@/domain/suggestions';
+} from '@/domain/journal/model';
+import {
+  factsOf,
+  findQuest,
+  JOURNEYS,
+  questsFrom,
+} from '@/domain/quests/catalog';
+import { saveQuest } from '@/domain/quests/custom-quests';
+import { rehearse } from '@/domain/quests/rehearsals';
+import { skipQuest } from '@/domain/quests/suggestions';
 
 import { newId } from '../stand-ins/new-id';
 import { type Random, seededRandom } from './random';

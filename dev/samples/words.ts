@@ -1,5 +1,5 @@
-import { type QuestForm } from '@/domain/forms';
-import { type Outcome } from '@/domain/model';
+import { type QuestForm } from '@/domain/journal/forms';
+import { type Outcome } from '@/domain/journal/model';
 
 export const HAPPENINGS: Record<Outcome, string[]> = {
   yes: [

@@ -1,10 +1,9 @@
 import {
-  type Billing,
-  type BillingResult,
   PRODUCT_IDS,
   type ProductId,
   type StoreReport,
-} from '@/services/billing/billing';
+} from '@/domain/purchases/products';
+import { type Billing, type BillingResult } from '@/services/billing/billing';
 
 import { newId } from './new-id';
 import { createSignal } from './signal';

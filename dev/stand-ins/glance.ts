@@ -1,6 +1,6 @@
-import { instant, localDate } from '@/domain/dates';
-import { type InboxRecord } from '@/domain/inbox';
-import { type Outcome } from '@/domain/model';
+import { type InboxRecord } from '@/domain/attempts/inbox';
+import { instant, localDate } from '@/domain/calendar/dates';
+import { type Outcome } from '@/domain/journal/model';
 import { type Clock } from '@/services/clock/clock';
 import { type Glance, type InboxFile } from '@/services/glance/glance';
 

@@ -1,4 +1,4 @@
-import { instant } from '@/domain/dates';
+import { instant } from '@/domain/calendar/dates';
 import { type Notifier } from '@/services/notifier/notifier';
 
 import { createSignal } from './signal';

@@ -34,6 +34,7 @@ export function createPhone({ values, backupFiles }: Parts): Phone {
   const world = createWorld();
   const front = createSignal<boolean>();
   const clock: Clock = {
+    wallClock: () => ({ uses12Hours: false, at: (time) => new Date(time) }),
     now() {
       const { daysAhead, zone } = world.getState();
       return addDays(

@@ -1,15 +1,10 @@
 import { createStore, type StoreApi } from 'zustand/vanilla';
 
-import { type Entitlement, type ProductId } from '@/services/billing/billing';
-import {
-  type InboxFile,
-  type Snapshot,
-  type WatchStatus,
-} from '@/services/glance/glance';
-import {
-  type NotificationText,
-  type Permission,
-} from '@/services/notifier/notifier';
+import { type NotificationText } from '@/domain/glance/reminders';
+import { type Snapshot } from '@/domain/glance/snapshot';
+import { type Entitlement, type ProductId } from '@/domain/purchases/products';
+import { type InboxFile, type WatchStatus } from '@/services/glance/glance';
+import { type Permission } from '@/services/notifier/notifier';
 
 export const STORE_MODES = [
   'succeed',

@@ -6,6 +6,8 @@ import { useReducedMotion } from 'react-native-reanimated';
 import { colors } from '@/components/ui';
 import { useAppState } from '@/store/hooks';
 
+import { journalRoutes } from './journal-routes';
+import { routeFiles } from './route-files';
 import { useReminderTaps } from './use-reminder-taps';
 
 const THEME = {
@@ -16,28 +18,10 @@ const THEME = {
 /** A screen opened by a link has the tabs behind it. */
 export const ROUTER_SETTINGS = { anchor: '(tabs)' };
 
-const JOURNAL_ROUTES = [
-  '(tabs)',
-  'attempt/[id]',
-  'celebration',
-  'check-in',
-  'current',
-  'day/[date]',
-  'entry/[id]/edit',
-  'entry/[id]/index',
-  'journal/[id]',
-  'journey/[id]',
-  'pack/[id]',
-  'quest/[id]',
-  'quest-editor',
-  'quick-log',
-  'rehearse/[id]',
-  'store',
-  'week',
-];
+const JOURNAL_ROUTES = journalRoutes(routeFiles.keys());
 
 export function RootLayout(): ReactNode {
-  const isWhole = useAppState((state) => state.condition === 'whole');
+  const isOpen = useAppState((state) => state.status === 'open');
   const onboarded = useAppState((state) => state.journal.settings.onboarded);
   const animation = useReducedMotion() ? 'none' : 'default';
   useReminderTaps();
@@ -45,15 +29,15 @@ export function RootLayout(): ReactNode {
     <ThemeProvider value={THEME}>
       <StatusBar style="light" />
       <Stack screenOptions={{ headerShown: false, animation }}>
-        <Stack.Protected guard={isWhole && onboarded}>
+        <Stack.Protected guard={isOpen && onboarded}>
           {JOURNAL_ROUTES.map((name) => (
             <Stack.Screen key={name} name={name} />
           ))}
         </Stack.Protected>
-        <Stack.Protected guard={isWhole && !onboarded}>
+        <Stack.Protected guard={isOpen && !onboarded}>
           <Stack.Screen name="onboarding" />
         </Stack.Protected>
-        <Stack.Protected guard={!isWhole}>
+        <Stack.Protected guard={!isOpen}>
           <Stack.Screen name="recovery" />
         </Stack.Protected>
       </Stack>

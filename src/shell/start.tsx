@@ -12,9 +12,8 @@ import { StoreContext } from '@/store/hooks';
 
 import { startEffects } from './effects/start-effects';
 import { PrivacyCover } from './privacy-cover';
+import { routeFiles } from './route-files';
 import { useAppFonts } from './use-app-fonts';
-
-const routes = require.context('../app');
 
 export function start(services: Services): void {
   void preventAutoHideAsync();
@@ -26,7 +25,7 @@ export function start(services: Services): void {
     return (
       <StoreContext value={store}>
         <KeyboardProvider>
-          <ExpoRoot context={routes} />
+          <ExpoRoot context={routeFiles} />
           <PrivacyCover />
         </KeyboardProvider>
       </StoreContext>

@@ -1,9 +1,9 @@
 import { type BottomTabBarProps, Tabs } from 'expo-router/js-tabs';
 import { type ReactNode } from 'react';
-import { Pressable, View } from 'react-native';
+import { View } from 'react-native';
 
 import { AboveTabBar } from '@/components/screen';
-import { Icon, type IconName, Text } from '@/components/ui';
+import { Icon, type IconName, Tappable, Text } from '@/components/ui';
 
 const TABS: { name: string; label: string; icon: IconName }[] = [
   { name: 'index', label: 'Today', icon: 'sunrise' },
@@ -24,7 +24,7 @@ function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactNode {
         const isOpen = state.index === index;
         const tone = isOpen ? 'earned' : 'muted';
         return (
-          <Pressable
+          <Tappable
             key={name}
             role="tab"
             aria-label={label}
@@ -50,7 +50,7 @@ function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactNode {
             >
               {label}
             </Text>
-          </Pressable>
+          </Tappable>
         );
       })}
     </View>

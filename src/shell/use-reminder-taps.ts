@@ -2,7 +2,7 @@ import { router } from 'expo-router';
 import { useEffect } from 'react';
 
 import { goToToday } from '@/components/screen';
-import { isCheckInNudge } from '@/domain/reminders';
+import { isCheckInNudge } from '@/domain/glance/reminders';
 import { useServices } from '@/store/hooks';
 
 export function useReminderTaps(): void {

@@ -2,8 +2,8 @@ import { randomLife } from '@test/random-life';
 import { contents, testApp } from '@test/test-app';
 import * as fc from 'fast-check';
 
-import { ALL_EVIDENCE, evidenceTally } from '@/domain/tally';
-import { statTotals } from '@/domain/totals';
+import { ALL_EVIDENCE, evidenceTally } from '@/domain/evidence/tally';
+import { statTotals } from '@/domain/rewards/totals';
 
 /** XP by stat from the raw rows, sharing no code with the app. */
 function recount(attempts) {
@@ -54,7 +54,7 @@ it('never loses a stamp or achievement, keeps totals true, and reopens as it was
           attempts.rows().filter((a) => a.fearCameTrue === 'partly').length
         );
       }
-      app.actions.secure();
+      app.actions.flush();
       const inMemory = app.journal;
       app.restart();
       expect(app.journal).toEqual(inMemory);

@@ -1,4 +1,5 @@
 import { type AttemptActions, attemptActions } from './actions/attempt-actions';
+import { type BackupActions, backupActions } from './actions/backup-actions';
 import { type DataActions, dataActions } from './actions/data-actions';
 import { type EntryActions, entryActions } from './actions/entry-actions';
 import { type InboxActions, inboxActions } from './actions/inbox-actions';
@@ -16,6 +17,7 @@ import { type Core, createCore } from './core';
 
 /** An action that returns a boolean tells whether its change was stored. */
 export type Actions = AttemptActions &
+  BackupActions &
   DataActions &
   EntryActions &
   InboxActions &
@@ -33,6 +35,7 @@ export function createAppStore(services: Core['services']): AppStore {
   const core = createCore(services);
   const actions: Actions = {
     ...attemptActions(core),
+    ...backupActions(core),
     ...dataActions(core),
     ...entryActions(core),
     ...inboxActions(core),

@@ -1,30 +1,14 @@
 import { createStore, type StoreApi } from 'zustand/vanilla';
 
-import { instant, localDate } from '@/domain/dates';
-import { type Journal, type Moment, type Present } from '@/domain/journal';
-import { type Reward } from '@/domain/reward';
-import { planDay } from '@/domain/suggestions';
-import { type ProductId } from '@/services/billing/billing';
-import { type Permission } from '@/services/notifier/notifier';
+import { instant, localDate } from '@/domain/calendar/dates';
+import { type Journal, type Moment } from '@/domain/journal/journal';
+import { planDay } from '@/domain/quests/suggestions';
 import { type Services } from '@/services/services';
 
+import { type AppState, AT_START } from './app-state';
 import { type Drafts, openDrafts } from './drafts';
+import { JournalStorage } from './storage/journal-storage';
 import { succeeds } from './succeeds';
-import { type Condition, Vault } from './vault/vault';
-
-export type Notice = { text: string; isError: boolean };
-
-export type AppState = Present & {
-  condition: Condition;
-  /** Attempts logged since the app came to the front. Their check-in waits for the next visit. */
-  justLoggedIds: readonly string[];
-  reward: Reward | null;
-  notice: Notice | null;
-  permission: Permission | null;
-  pendingProducts: readonly ProductId[];
-  /** What the app store is being asked right now. */
-  storeRequest: ProductId | 'restore' | null;
-};
 
 export type Change = (journal: Journal, moment: Moment) => Journal;
 
@@ -32,7 +16,7 @@ export type Change = (journal: Journal, moment: Moment) => Journal;
 export type Core = {
   state: StoreApi<AppState>;
   services: Services;
-  vault: Vault;
+  journalStorage: JournalStorage;
   drafts: Drafts;
   moment(): Moment;
   /** Stores a journal, whatever lay there before, and only then shows it. */
@@ -41,20 +25,20 @@ export type Core = {
   commit(change: Change): boolean;
   /**
    * Plans the day, with any bookkeeping that must work on a full disk too.
-   * It shows at once, and is stored by `secure` or with the next save.
+   * It shows at once, and is stored by `flush` or with the next save.
    */
-  note(change?: Change): void;
-  secure(): void;
-  tell(text: string): void;
+  commitLater(change?: Change): void;
+  flush(): void;
+  showToast(text: string): void;
   /** Tells of a failure. Returns false, for the action to pass on. */
-  fail(text: string): false;
+  showError(text: string): false;
 };
 
 const SAVE_FAILED =
   "That couldn't be saved, so nothing has changed. Free up some space on your phone and try again.";
 
 export function createCore(services: Services): Core {
-  const vault = new Vault(services.storage);
+  const journalStorage = new JournalStorage(services.storage);
 
   function moment(): Moment {
     const now = services.clock.now();
@@ -66,67 +50,62 @@ export function createCore(services: Services): Core {
   }
 
   const state = createStore<AppState>(() => ({
-    ...vault.open(),
+    ...journalStorage.open(),
     today: moment().today,
-    packs: [],
-    justLoggedIds: [],
-    reward: null,
-    notice: null,
-    permission: null,
-    pendingProducts: [],
-    storeRequest: null,
+    wallClock: services.clock.wallClock(),
+    ...AT_START,
   }));
 
-  let hasUnstoredNotes = false;
+  let hasUnsavedChanges = false;
 
-  function fail(text: string): false {
-    state.setState({ notice: { text, isError: true } });
+  function showError(text: string): false {
+    state.setState({ toast: { text, isError: true } });
     return false;
   }
 
   function replace(changed: Journal): boolean {
     const { today } = moment();
-    const { packs, condition } = state.getState();
+    const { packs, status } = state.getState();
     const journal = planDay({ journal: changed, today, packs });
-    if (condition === 'newer' || !succeeds(() => vault.save(journal))) {
-      return fail(SAVE_FAILED);
+    if (status === 'newer' || !succeeds(() => journalStorage.save(journal))) {
+      return showError(SAVE_FAILED);
     }
-    hasUnstoredNotes = false;
-    state.setState({ journal, today, condition: 'whole', notice: null });
+    hasUnsavedChanges = false;
+    state.setState({ journal, today, status: 'open', toast: null });
     return true;
   }
 
   return {
     state,
     services,
-    vault,
+    journalStorage,
     drafts: openDrafts(services.storage),
     moment,
     replace,
     commit(change) {
-      const { journal, condition } = state.getState();
-      if (condition !== 'whole') return false;
+      const { journal, status } = state.getState();
+      if (status !== 'open') return false;
       const changed = change(journal, moment());
       return changed === journal || replace(changed);
     },
-    note(change) {
-      const { journal, packs, condition } = state.getState();
-      if (condition !== 'whole') return;
+    commitLater(change) {
+      const { journal, packs, status } = state.getState();
+      if (status !== 'open') return;
       const now = moment();
       const { today } = now;
       const changed = change?.(journal, now) ?? journal;
       const planned = planDay({ journal: changed, today, packs });
-      hasUnstoredNotes ||= planned !== journal;
+      hasUnsavedChanges ||= planned !== journal;
       state.setState({ journal: planned, today });
     },
-    secure() {
+    flush() {
       succeeds(() => {
-        if (hasUnstoredNotes) vault.save(state.getState().journal);
-        else vault.mend();
-        hasUnstoredNotes = false;
+        if (hasUnsavedChanges) journalStorage.save(state.getState().journal);
+        else journalStorage.mend();
+        hasUnsavedChanges = false;
       });
     },
-    tell: (text) => state.setState({ notice: { text, isError: false } }),
-    fail,
+    showToast: (text) => state.setState({ toast: { text, isError: false } }),
+    showError,
   };
 }

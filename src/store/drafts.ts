@@ -1,25 +1,26 @@
-import { isRecord, parseJson } from '@/domain/json';
+import { type DraftFields } from '@/domain/journal/forms';
+import { isRecord, parseJson } from '@/domain/journal/json';
 import { type Storage } from '@/services/storage/storage';
 
 import { succeeds } from './succeeds';
 
-type Form =
-  | 'attempt'
-  | 'attempt-edit'
-  | 'check-in'
-  | 'entry'
-  | 'quest'
-  | 'quest-copy'
-  | 'rehearsal';
+export type DraftKind = keyof DraftFields;
 
 /** A form, and the id of the quest, attempt or entry that it is about. */
-export type DraftKey = `${Form}/${string}`;
+export type DraftKey<Kind extends DraftKind = DraftKind> = `${Kind}/${string}`;
+
+/** The fields that differ from what the form opened with. */
+export type Draft<Kind extends DraftKind> = Partial<DraftFields[Kind]>;
 
 export type Drafts = {
-  read(key: DraftKey): Record<string, unknown> | undefined;
+  read<Kind extends DraftKind>(key: DraftKey<Kind>): Draft<Kind> | undefined;
   /** False when the draft could not be written. */
-  keep(key: DraftKey, fields: object): boolean;
-  drop(...keys: DraftKey[]): void;
+  write<Kind extends DraftKind>(
+    key: DraftKey<Kind>,
+    fields: NoInfer<Draft<Kind>>
+  ): boolean;
+  remove(...keys: DraftKey[]): void;
+  keys(): DraftKey[];
   destroy(): void;
 };
 
@@ -27,18 +28,24 @@ export type Drafts = {
 export function openDrafts(storage: Storage): Drafts {
   const file = storage.open('drafts');
   return {
-    read(key) {
+    read<Kind extends DraftKind>(key: DraftKey<Kind>) {
       let value: unknown;
       succeeds(() => (value = parseJson(file.get(key))));
-      return isRecord(value) ? value : undefined;
+      return isRecord(value) ? (value as Draft<Kind>) : undefined;
     },
-    keep: (key, fields) =>
+    write: (key, fields) =>
       succeeds(() =>
         Object.keys(fields).length > 0
           ? file.set(key, JSON.stringify(fields))
           : file.remove(key)
       ),
-    drop: (...keys) => keys.forEach((key) => succeeds(() => file.remove(key))),
+    remove: (...keys) =>
+      keys.forEach((key) => succeeds(() => file.remove(key))),
+    keys() {
+      let keys: string[] = [];
+      succeeds(() => (keys = file.keys()));
+      return keys as DraftKey[];
+    },
     destroy: () => file.destroy(),
   };
 }

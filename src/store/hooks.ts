@@ -2,12 +2,12 @@ import { createContext, use } from 'react';
 import { useStore } from 'zustand';
 import { useShallow } from 'zustand/react/shallow';
 
-import { type LocalDate } from '@/domain/dates';
-import { type Journal, type Present } from '@/domain/journal';
+import { type LocalDate, type WallClock } from '@/domain/calendar/dates';
+import { type Journal, type JournalState } from '@/domain/journal/journal';
 import { type Services } from '@/services/services';
 
+import { type AppState } from './app-state';
 import { type Actions, type AppStore } from './app-store';
-import { type AppState } from './core';
 
 export const StoreContext = createContext<AppStore | null>(null);
 
@@ -26,9 +26,12 @@ export const useServices = (): Services => useAppStore().services;
 
 export const useJournal = (): Journal => useAppState((state) => state.journal);
 
+export const useWallClock = (): WallClock =>
+  useAppState((state) => state.wallClock);
+
 export const useToday = (): LocalDate => useAppState((state) => state.today);
 
-export const usePresent = (): Present =>
+export const useJournalState = (): JournalState =>
   useAppState(
     useShallow(({ journal, today, packs }) => ({ journal, today, packs }))
   );

@@ -8,7 +8,8 @@ import {
 } from 'react-hook-form';
 import { type z } from 'zod';
 
-import { type DraftKey } from '@/store/drafts';
+import { type DraftFields } from '@/domain/journal/forms';
+import { type Draft, type DraftKey, type DraftKind } from '@/store/drafts';
 import { useAppStore } from '@/store/hooks';
 
 export type DraftForm<Input extends FieldValues, Output> = {
@@ -20,16 +21,23 @@ export type DraftForm<Input extends FieldValues, Output> = {
   submit: (store: (values: Output) => boolean, then?: () => void) => void;
 };
 
-const changedFields = (values: FieldValues, initial: FieldValues): object =>
+const changedFields = <Kind extends DraftKind>(
+  values: FieldValues,
+  initial: FieldValues
+): Draft<Kind> =>
   Object.fromEntries(
     Object.entries(values).filter(
       ([name, value]) => JSON.stringify(value) !== JSON.stringify(initial[name])
     )
-  );
+  ) as Draft<Kind>;
 
 /** A form whose every change is kept as a draft, through leaving and through a kill. */
-export function useDraftForm<Input extends FieldValues, Output>(
-  key: DraftKey,
+export function useDraftForm<
+  Kind extends DraftKind,
+  Input extends DraftFields[Kind],
+  Output,
+>(
+  key: DraftKey<Kind>,
   schema: z.ZodType<Output, Input>,
   initialValues: NoInfer<Input>
 ): DraftForm<Input, Output> {
@@ -49,11 +57,14 @@ export function useDraftForm<Input extends FieldValues, Output>(
       formState: { values: true },
       callback({ values }) {
         if (isStored.current) return;
-        if (drafts.keep(key, changedFields(values, initial)) || hasWarned) {
+        if (
+          drafts.write(key, changedFields<Kind>(values, initial)) ||
+          hasWarned
+        ) {
           return;
         }
         hasWarned = true;
-        actions.fail(
+        actions.showError(
           "Your phone is out of space, so this draft isn't being kept. It stays while this screen is open."
         );
       },
@@ -65,14 +76,14 @@ export function useDraftForm<Input extends FieldValues, Output>(
     isResumed: draft !== undefined,
     startOver() {
       form.reset(initial);
-      drafts.drop(key);
+      drafts.remove(key);
       setDraft(undefined);
     },
     submit(store, then) {
       void form.handleSubmit((values) => {
         if (isStored.current || !store(values)) return;
         isStored.current = true;
-        drafts.drop(key);
+        drafts.remove(key);
         then?.();
       })();
     },

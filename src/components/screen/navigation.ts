@@ -1,18 +1,24 @@
-import { router } from 'expo-router';
+import { type Href, router } from 'expo-router';
 
 type Kind =
   | 'attempt'
   | 'day'
-  | 'entry'
   | 'journal'
   | 'journey'
+  | 'logged'
   | 'pack'
   | 'quest'
   | 'rehearse';
 
-/** An id from a backup can hold any character. */
-export const pathTo = (kind: Kind, id: string): string =>
-  `/${kind}/${encodeURIComponent(id)}`;
+export const pathTo = (kind: Kind, id: string): Href => ({
+  pathname: `/${kind}/[id]`,
+  params: { id },
+});
+
+export const pathToEdit = (attemptId: string): Href => ({
+  pathname: '/logged/[id]/edit',
+  params: { id: attemptId },
+});
 
 export function goToToday(): void {
   if (router.canDismiss()) router.dismissTo('/');

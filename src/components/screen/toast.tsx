@@ -3,28 +3,28 @@ import { type ReactNode } from 'react';
 import { View } from 'react-native';
 
 import { Card, IconButton, Text, useAnnouncement } from '@/components/ui';
-import { type Notice } from '@/store/core';
+import { type Toast } from '@/store/app-state';
 import { useActions, useAppState } from '@/store/hooks';
 
-function NoticeCard({ notice }: { notice: Notice }): ReactNode {
-  const { dismissNotice } = useActions();
-  useAnnouncement(notice.text);
+function ToastCard({ toast }: { toast: Toast }): ReactNode {
+  const { dismissToast } = useActions();
+  useAnnouncement(toast.text);
   return (
     <Card
-      edge={notice.isError ? 'feared' : 'happened'}
+      edge={toast.isError ? 'feared' : 'happened'}
       className="flex-row items-center py-0 pr-0"
     >
-      <View role={notice.isError ? 'alert' : 'status'} className="flex-1 py-2">
-        <Text variant="caption">{notice.text}</Text>
+      <View role={toast.isError ? 'alert' : 'status'} className="flex-1 py-2">
+        <Text variant="caption">{toast.text}</Text>
       </View>
-      <IconButton name="x" label="Dismiss" onPress={dismissNotice} />
+      <IconButton name="x" label="Dismiss" onPress={dismissToast} />
     </Card>
   );
 }
 
-/** The store's latest notice, if there is one and this screen is in front. */
+/** The store's latest toast, if there is one and this screen is in front. */
 export function useToast(): ReactNode {
-  const notice = useAppState((state) => state.notice);
+  const toast = useAppState((state) => state.toast);
   const isFocused = useIsFocused();
-  return isFocused && notice ? <NoticeCard notice={notice} /> : null;
+  return isFocused && toast ? <ToastCard toast={toast} /> : null;
 }

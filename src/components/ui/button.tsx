@@ -1,13 +1,10 @@
 import { type ReactNode } from 'react';
-import {
-  ActivityIndicator,
-  Pressable,
-  type PressableProps,
-} from 'react-native';
+import { ActivityIndicator, type PressableProps } from 'react-native';
 import { tv } from 'tailwind-variants';
 
 import { colors } from './colors';
 import { Icon, type IconName } from './icon';
+import { Tappable } from './tappable';
 import { Text } from './text';
 
 const button = tv({
@@ -57,7 +54,7 @@ export function Button({
   const styles = button({ variant, disabled });
   const tone = TONES[variant];
   return (
-    <Pressable
+    <Tappable
       role="button"
       aria-busy={busy}
       disabled={disabled || busy}
@@ -70,6 +67,6 @@ export function Button({
       <Text variant="strong" tone={tone} className={styles.label()}>
         {label}
       </Text>
-    </Pressable>
+    </Tappable>
   );
 }

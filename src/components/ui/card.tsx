@@ -1,8 +1,9 @@
 import { type ReactNode } from 'react';
-import { Pressable, View, type ViewProps } from 'react-native';
+import { View, type ViewProps } from 'react-native';
 import { tv, type VariantProps } from 'tailwind-variants';
 
 import { Icon, type IconName } from './icon';
+import { Tappable } from './tappable';
 
 const card = tv({
   base: 'gap-1 rounded-2xl bg-quiet px-4 py-3',
@@ -39,7 +40,7 @@ export function LinkCard({
   ...props
 }: LinkProps): ReactNode {
   return (
-    <Pressable
+    <Tappable
       role="button"
       className={card({ edge, pressable: true, className })}
       {...props}
@@ -47,6 +48,6 @@ export function LinkCard({
       {leading}
       <View className="flex-1 gap-0.5">{children}</View>
       {trailing && <Icon name={trailing} color="muted" />}
-    </Pressable>
+    </Tappable>
   );
 }

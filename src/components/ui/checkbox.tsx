@@ -1,14 +1,14 @@
 import { type ReactNode } from 'react';
-import { Pressable } from 'react-native';
 
 import { Icon } from './icon';
+import { Tappable } from './tappable';
 import { Text } from './text';
 
 type Props = { label: string; checked: boolean; onPress: () => void };
 
 export function Checkbox({ label, checked, onPress }: Props): ReactNode {
   return (
-    <Pressable
+    <Tappable
       role="checkbox"
       aria-checked={checked}
       onPress={onPress}
@@ -19,6 +19,6 @@ export function Checkbox({ label, checked, onPress }: Props): ReactNode {
         color={checked ? 'happened' : 'muted'}
       />
       <Text className="flex-1">{label}</Text>
-    </Pressable>
+    </Tappable>
   );
 }

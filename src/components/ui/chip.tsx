@@ -1,8 +1,9 @@
 import { type ReactNode } from 'react';
-import { Pressable, type PressableProps } from 'react-native';
+import { type PressableProps } from 'react-native';
 import { tv } from 'tailwind-variants';
 
 import { Icon, type IconName } from './icon';
+import { Tappable } from './tappable';
 import { Text } from './text';
 
 const chip = tv({
@@ -28,12 +29,12 @@ export function Chip({
   ...props
 }: Props): ReactNode {
   return (
-    <Pressable role="button" className={chip({ accent, className })} {...props}>
+    <Tappable role="button" className={chip({ accent, className })} {...props}>
       {leading && <Icon name={leading} color={accent ?? 'muted'} size={15} />}
       <Text numberOfLines={5} className="shrink">
         {label}
       </Text>
       {trailing && <Icon name={trailing} size={15} />}
-    </Pressable>
+    </Tappable>
   );
 }

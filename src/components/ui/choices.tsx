@@ -1,7 +1,8 @@
 import { type ReactNode } from 'react';
-import { Pressable, View } from 'react-native';
+import { View } from 'react-native';
 import { tv } from 'tailwind-variants';
 
+import { Tappable } from './tappable';
 import { Text } from './text';
 
 export type Option<Value> = { value: Value; label: string };
@@ -65,7 +66,7 @@ export function Choices<Value>({
         const chosen = option.value === value;
         return (
           <View key={option.label} className={styles.cell()}>
-            <Pressable
+            <Tappable
               role={kind}
               aria-checked={isTabs ? undefined : chosen}
               aria-selected={isTabs ? chosen : undefined}
@@ -79,7 +80,7 @@ export function Choices<Value>({
               >
                 {option.label}
               </Text>
-            </Pressable>
+            </Tappable>
           </View>
         );
       })}

@@ -1,9 +1,10 @@
 import { type ReactNode } from 'react';
-import { Modal, Pressable, ScrollView, View } from 'react-native';
+import { Modal, ScrollView, View } from 'react-native';
 import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { Button } from './button';
+import { Tappable } from './tappable';
 import { Text } from './text';
 
 type Props = {
@@ -38,7 +39,7 @@ export function Dialog({
           style={{ paddingTop: insets.top + 12 }}
           onAccessibilityEscape={onClose}
         >
-          <Pressable
+          <Tappable
             accessible={false}
             tabIndex={-1}
             onPress={onClose}

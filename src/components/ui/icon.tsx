@@ -1,8 +1,8 @@
 import Feather from '@expo/vector-icons/Feather';
 import { type ComponentProps, type ReactNode } from 'react';
-import { Pressable } from 'react-native';
 
 import { type Color, colors } from './colors';
+import { Tappable } from './tappable';
 
 export type IconName = ComponentProps<typeof Feather>['name'];
 
@@ -21,13 +21,13 @@ type ButtonProps = {
 
 export function IconButton({ name, label, ...props }: ButtonProps): ReactNode {
   return (
-    <Pressable
+    <Tappable
       role="button"
       aria-label={label}
       className="size-11 items-center justify-center active:opacity-60"
       {...props}
     >
       <Icon name={name} size={22} color={props.disabled ? 'card' : 'cream'} />
-    </Pressable>
+    </Tappable>
   );
 }

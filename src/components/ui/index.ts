@@ -19,6 +19,7 @@ export { Filter, Select } from './select';
 export { SettingRow, SwitchRow } from './setting-row';
 export { Spread } from './spread';
 export { Stamp } from './stamp';
+export { Tappable } from './tappable';
 export { Caption, Eyebrow, Heading, Text, Title, type Tone } from './text';
 export { TimeField } from './time-field';
 export { useAnnouncement } from './use-announcement';

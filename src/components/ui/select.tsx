@@ -1,10 +1,11 @@
 import { type ReactNode, useState } from 'react';
-import { Pressable, View } from 'react-native';
+import { View } from 'react-native';
 
 import { Chip } from './chip';
 import { type Option } from './choices';
 import { Dialog } from './dialog';
 import { Icon } from './icon';
+import { Tappable } from './tappable';
 import { Text } from './text';
 
 type Props<Value> = {
@@ -43,7 +44,7 @@ export function Select<Value>({
         <Dialog title={label} onClose={() => setIsOpen(false)}>
           <View role="radiogroup" aria-label={label} className="gap-1.5">
             {options.map((option) => (
-              <Pressable
+              <Tappable
                 key={option.label}
                 role="radio"
                 aria-checked={option === chosen}
@@ -57,7 +58,7 @@ export function Select<Value>({
                   {option.label}
                 </Text>
                 {option === chosen && <Icon name="check" color="happened" />}
-              </Pressable>
+              </Tappable>
             ))}
           </View>
         </Dialog>

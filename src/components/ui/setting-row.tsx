@@ -1,8 +1,9 @@
 import { type ReactNode } from 'react';
-import { Pressable, type PressableProps, View } from 'react-native';
+import { type PressableProps, View } from 'react-native';
 import { tv } from 'tailwind-variants';
 
 import { Icon, type IconName } from './icon';
+import { Tappable } from './tappable';
 import { Caption, Text } from './text';
 
 type Props = Omit<PressableProps, 'children'> & {
@@ -42,10 +43,10 @@ export function SettingRow({
       </View>
     );
   return (
-    <Pressable role="button" className={`${ROW} active:opacity-70`} {...props}>
+    <Tappable role="button" className={`${ROW} active:opacity-70`} {...props}>
       {content}
       {trailing}
-    </Pressable>
+    </Tappable>
   );
 }
 

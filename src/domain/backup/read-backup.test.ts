@@ -2,7 +2,7 @@ import { readFileSync } from 'node:fs';
 
 import { bytesOf } from '@test/test-app';
 
-import { questsFrom } from '../catalog';
+import { questsFrom } from '../quests/catalog';
 import { readBackup } from './read-backup';
 
 const TEXT = readFileSync('test/fixtures/format-1/backup.json', 'utf8');
@@ -92,7 +92,7 @@ it('refuses another encoding, and does not guess at its letters', () => {
 });
 
 it('knows a newer backup by its version, whatever its shape', () => {
-  expect(read('{"schemaVersion":2,"attempts":{}}')).toEqual({
+  expect(read('{"schemaVersion":3,"attempts":{}}')).toEqual({
     status: 'newer',
   });
 });

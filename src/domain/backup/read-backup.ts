@@ -1,22 +1,21 @@
-import { type Instant } from '../dates';
-import {
-  buildTables,
-  type Rows,
-  SCHEMA_VERSION,
-  type TableName,
-  type Tables,
-} from '../journal';
-import { isRecord } from '../json';
-import { type Settings } from '../model';
-import { type Table } from '../table';
+import { z } from 'zod';
+
+import { type Instant } from '../calendar/dates';
+import { field } from '../journal/fields';
+import { buildTables, type Tables } from '../journal/journal';
+import { isRecord } from '../journal/json';
+import { migrate, SCHEMA_VERSION } from '../journal/migrations';
+import { type Rows, type Settings, type TableName } from '../journal/model';
+import { settingsSchema } from '../journal/schema';
+import { type Table } from '../journal/table';
+import { BACKUP_ROWS, BACKUP_TABLES } from './backup-tables';
 import { readJson } from './read-json';
 import { nameRow, Refusal, refuseValue } from './refusal';
-import {
-  BACKUP_TABLES,
-  headSchema,
-  ROW_SCHEMAS,
-  settingsSchema,
-} from './schema';
+
+const headSchema = z.object({
+  schemaVersion: z.int().min(1),
+  exportedAt: field.instant,
+});
 
 export const MAX_BACKUP_BYTES = 50 * 1024 * 1024;
 
@@ -41,7 +40,7 @@ function readTable<Name extends TableName>(
   name: Name,
   empty: Table<Rows[Name]>
 ): Table<Rows[Name]> {
-  const schema = ROW_SCHEMAS[name];
+  const schema = BACKUP_ROWS[name];
   if (!schema) return empty;
   const values = file[name];
   if (!Array.isArray(values)) throw new Refusal(`It has no “${name}” list.`);
@@ -71,10 +70,11 @@ function readFile(file: unknown): BackupReading {
 
   const head = headSchema.safeParse(file);
   if (!head.success) throw refuseValue('The file', head.error);
-  const settings = settingsSchema.safeParse(file.settings);
+  const raw = migrate(file, head.data.schemaVersion);
+  const settings = settingsSchema.safeParse(raw.settings);
   if (!settings.success) throw refuseValue('Settings', settings.error);
 
-  const tables = buildTables((name, empty) => readTable(file, name, empty));
+  const tables = buildTables((name, empty) => readTable(raw, name, empty));
   return {
     status: 'valid',
     backup: {

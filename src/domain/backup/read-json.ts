@@ -1,4 +1,4 @@
-import { parseJson } from '../json';
+import { parseJson } from '../journal/json';
 import { Refusal } from './refusal';
 
 // A backup is four levels deep. The rest is room for extra keys.

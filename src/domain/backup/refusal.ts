@@ -1,13 +1,14 @@
 import { type z } from 'zod';
 
-import { type TableName } from '../journal';
-import { formatNumber } from '../labels';
+import { type TableName } from '../journal/model';
+import { formatNumber } from '../words/labels';
 
 /** Why a file is not a backup, as one line for the person who chose it. */
 export class Refusal extends Error {}
 
 const ROW_NAMES: Record<TableName, string> = {
   quests: 'Quest',
+  hiddenQuests: 'Hidden quest',
   attempts: 'Attempt',
   predictions: 'Prediction',
   checkIns: 'Check-in',

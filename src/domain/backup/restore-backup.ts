@@ -1,10 +1,10 @@
-import { clearCurrent, currentQuest } from '../current-quest';
-import { type Journal, type Present } from '../journal';
+import { type Journal, type JournalState } from '../journal/journal';
+import { clearCurrent, currentQuest } from '../quests/current-quest';
 import { type Backup } from './read-backup';
 
 /** The backup's journal, with what belongs to this phone carried over. */
 export function restoreBackup(
-  { journal, packs }: Present,
+  { journal, packs }: JournalState,
   { settings, tables }: Backup
 ): Journal {
   const restored: Journal = {

@@ -1,7 +1,9 @@
-import { checkInStatusOn } from '../check-ins';
-import { type Journal, type Moment, SCHEMA_VERSION } from '../journal';
-import { statTotals } from '../totals';
-import { BACKUP_TABLES } from './schema';
+import { checkInStatusOn } from '../attempts/check-ins';
+import { type Journal, type Moment } from '../journal/journal';
+import { SCHEMA_VERSION } from '../journal/migrations';
+import { statTotals } from '../rewards/totals';
+import { questXp } from '../rewards/xp';
+import { BACKUP_TABLES } from './backup-tables';
 
 /** `unreadable` is damaged text from a rescue: no import reads it, but a person can. */
 export function writeBackup(
@@ -19,8 +21,12 @@ export function writeBackup(
     ),
     attempts: journal.attempts
       .rows()
-      // The status goes first: a key added after a spread makes a slower object.
-      .map((attempt) => ({ checkInStatus: statusOf(attempt), ...attempt })),
+      // These go first: a key added after a spread makes a slower object.
+      .map((attempt) => ({
+        checkInStatus: statusOf(attempt),
+        xpAwarded: questXp(attempt),
+        ...attempt,
+      })),
     statTotals: statTotals(journal),
     unreadable,
   });

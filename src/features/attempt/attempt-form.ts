@@ -1,12 +1,17 @@
 import { type DraftForm } from '@/components/form';
-import { type AttemptForm, type AttemptFormInput } from '@/domain/forms';
-import { type Account } from '@/domain/model';
+import {
+  type AttemptForm,
+  type AttemptFormInput,
+} from '@/domain/journal/forms';
+import { type AttemptAnswers } from '@/domain/journal/model';
 
 export type AttemptDraft = DraftForm<AttemptFormInput, AttemptForm>;
 export type AttemptFormApi = AttemptDraft['form'];
 
 /** The form filled with what is known so far. No rating is ever preselected. */
-export const formFrom = (known: Partial<Account> = {}): AttemptFormInput => ({
+export const formFrom = (
+  known: Partial<AttemptAnswers> = {}
+): AttemptFormInput => ({
   fearText: known.fearText ?? '',
   fearLevel: known.fearLevel ?? null,
   outcome: known.outcome ?? null,

@@ -1,5 +1,5 @@
-import { happened, wentWorse } from '@/domain/evidence';
-import { type Attempt } from '@/domain/model';
+import { happened, wentWorse } from '@/domain/evidence/evidence';
+import { type Attempt } from '@/domain/journal/model';
 
 /** Honest about how it went: an attempt that hurt is never called a win. */
 export function greetingFor(attempt: Attempt): {

@@ -3,5 +3,5 @@ export { DoubleNotice } from './components/double-notice';
 export { GapBars } from './components/gap-bars';
 export { IncompleteRow } from './components/incomplete-row';
 export { Quote } from './components/quote';
-export { EntryDetailScreen } from './screens/entry-detail-screen';
+export { AttemptDetailScreen } from './screens/attempt-detail-screen';
 export { LogScreen } from './screens/log-screen';

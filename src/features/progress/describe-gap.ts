@@ -1,5 +1,5 @@
-import { gapWord } from '@/domain/evidence';
-import { formatMean } from '@/domain/tally';
+import { gapWord } from '@/domain/evidence/evidence';
+import { formatMean } from '@/domain/evidence/tally';
 
 export const describeGap = (gap: number): string =>
   gap === 0

@@ -1,8 +1,6 @@
-import {
-  type BillingResult,
-  type ProductId,
-  type StoreReport,
-} from './billing';
+import { type ProductId, type StoreReport } from '@/domain/purchases/products';
+
+import { type BillingResult } from './billing';
 import { createBilling } from './create-billing';
 import { type NativeBilling, type NativePurchase } from './native-billing';
 

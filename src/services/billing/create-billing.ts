@@ -1,10 +1,10 @@
 import {
-  type Billing,
-  type BillingResult,
   PRODUCT_IDS,
   type ProductId,
   type StoreReport,
-} from './billing';
+} from '@/domain/purchases/products';
+
+import { type Billing, type BillingResult } from './billing';
 import { answerOf, type NativeBilling, type Refusal } from './native-billing';
 import { createPurchaseReader } from './purchase-reader';
 import { storeId } from './store-id';

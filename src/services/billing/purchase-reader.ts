@@ -1,4 +1,5 @@
-import { type StoreReport } from './billing';
+import { type StoreReport } from '@/domain/purchases/products';
+
 import {
   type Answer,
   answerOf,

@@ -1,4 +1,4 @@
-import { type ProductId } from './billing';
+import { type ProductId } from '@/domain/purchases/products';
 
 /** The product's id in App Store Connect and in the Play Console. */
 export function storeId(productId: ProductId): string {

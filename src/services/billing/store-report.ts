@@ -1,4 +1,5 @@
-import { PRODUCT_IDS, type StoreReport } from './billing';
+import { PRODUCT_IDS, type StoreReport } from '@/domain/purchases/products';
+
 import { type Listing, type NativePurchase } from './native-billing';
 import { storeId } from './store-id';
 

@@ -1,4 +1,4 @@
-import { type Snapshot } from './glance';
+import { type Snapshot } from '@/domain/glance/snapshot';
 
 /** The words a surface shows on one day, and where a tap on it leads. */
 export type GlanceFace = {

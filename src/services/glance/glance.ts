@@ -1,12 +1,4 @@
-/** All that leaves the app for the watch, widgets, live activity and shortcuts. */
-export type Snapshot = {
-  quest: { id: string; title: string; difficulty: number } | null;
-  stampCount: number;
-  /** YYYY-MM-DD. A surface compares it with its own date, so "stamped today" ends at midnight. */
-  lastStampDate: string | null;
-  /** The instant at which the live activity ends, or null when there should be none. */
-  liveUntil: string | null;
-};
+import { type Snapshot } from '@/domain/glance/snapshot';
 
 /** One file that native code wrote. Its text should be an inbox record in JSON. */
 export type InboxFile = { name: string; text: string };

@@ -1,6 +1,7 @@
+import { type Snapshot } from '@/domain/glance/snapshot';
+
 import { type OngoingQuest } from '../../../modules/daresay-glance';
 import { type Storage } from '../storage/storage';
-import { type Snapshot } from './glance';
 import { restingFace } from './glance-face';
 import { type Publish } from './publish-to-all';
 

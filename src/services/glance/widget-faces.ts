@@ -1,4 +1,5 @@
-import { type Snapshot } from './glance';
+import { type Snapshot } from '@/domain/glance/snapshot';
+
 import { type GlanceFace, glanceFace, restingFace } from './glance-face';
 
 export type WidgetFaces = {

@@ -1,6 +1,7 @@
 import { addDays, lightFormat, parseISO, startOfDay } from 'date-fns';
 
-import { type Snapshot } from './glance';
+import { type Snapshot } from '@/domain/glance/snapshot';
+
 import { type GlanceFace, glanceFace } from './glance-face';
 
 export type TimelineEntry = { date: Date; face: GlanceFace };

@@ -26,7 +26,7 @@ import { type Notifier } from './notifier';
  * in front is not shown.
  */
 export function createDeviceNotifier(): Notifier {
-  const toldTaps = new Set<string>();
+  const handledTaps = new Set<string>();
 
   return {
     getPermission,
@@ -55,18 +55,18 @@ export function createDeviceNotifier(): Notifier {
 
     onTap(listener) {
       // The tap that launched the app can come as the last response, as an event, or as both.
-      function tell({ notification }: NotificationResponse): void {
+      function handleTap({ notification }: NotificationResponse): void {
         const id = notification.request.identifier;
         const tap = `${id} ${notification.date}`;
         clearLastNotificationResponse();
-        if (toldTaps.has(tap)) return;
-        toldTaps.add(tap);
+        if (handledTaps.has(tap)) return;
+        handledTaps.add(tap);
         listener(id);
       }
 
-      const subscription = addNotificationResponseReceivedListener(tell);
+      const subscription = addNotificationResponseReceivedListener(handleTap);
       const launchTap = getLastNotificationResponse();
-      if (launchTap) tell(launchTap);
+      if (launchTap) handleTap(launchTap);
       return () => subscription.remove();
     },
 

@@ -1,6 +1,6 @@
-export type Permission = 'granted' | 'denied' | 'undetermined';
+import { type NotificationText } from '@/domain/glance/reminders';
 
-export type NotificationText = { title: string; body: string };
+export type Permission = 'granted' | 'denied' | 'undetermined';
 
 /** Local, one-off notifications. There is no remote push. */
 export interface Notifier {

@@ -1,4 +1,4 @@
-import { millisecondsToMidnight } from '@/domain/dates';
+import { millisecondsToMidnight } from '@/domain/calendar/dates';
 import { type AppStore } from '@/store/app-store';
 
 // The clock or zone can be changed under a running timer, so it never waits long.

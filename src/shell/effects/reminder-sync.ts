@@ -1,6 +1,6 @@
-import { planReminders } from '@/domain/reminders';
+import { planReminders } from '@/domain/glance/reminders';
 import { type AppStore } from '@/store/app-store';
-import { inTurn } from '@/store/in-turn';
+import { oneAtATime } from '@/store/one-at-a-time';
 
 /** Makes what the system has scheduled match the plan. */
 export function reminderSync(store: AppStore): () => Promise<void> {
@@ -8,13 +8,13 @@ export function reminderSync(store: AppStore): () => Promise<void> {
   // Empty at start, so each launch schedules anew for the zone that it finds.
   const scheduledFor = new Map<string, number>();
 
-  return inTurn(async () => {
+  return oneAtATime(async () => {
     const permission = await notifier.getPermission();
     store.state.setState({ permission });
     const existing = await notifier.scheduledIds();
 
-    const { journal, condition } = store.state.getState();
-    if (condition !== 'whole') return;
+    const { journal, status } = store.state.getState();
+    if (status !== 'open') return;
     const plan =
       permission === 'granted' ? planReminders(journal, clock.now()) : [];
 

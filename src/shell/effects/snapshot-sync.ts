@@ -1,7 +1,7 @@
-import { instant } from '@/domain/dates';
-import { takeSnapshot } from '@/domain/snapshot';
+import { instant } from '@/domain/calendar/dates';
+import { takeSnapshot } from '@/domain/glance/snapshot';
 import { type AppStore } from '@/store/app-store';
-import { inTurn } from '@/store/in-turn';
+import { oneAtATime } from '@/store/one-at-a-time';
 
 type SnapshotSync = {
   /** Sends the snapshot to the glance surfaces, if it has changed. */
@@ -13,8 +13,8 @@ type SnapshotSync = {
 export function snapshotSync({ services, state }: AppStore): SnapshotSync {
   let published: string | undefined;
   return {
-    publish: inTurn(async () => {
-      if (state.getState().condition !== 'whole') return;
+    publish: oneAtATime(async () => {
+      if (state.getState().status !== 'open') return;
       const snapshot = takeSnapshot(
         state.getState(),
         instant(services.clock.now())

@@ -1,10 +1,10 @@
-import { ALL_EVIDENCE, evidenceTally } from '@/domain/tally';
+import { ALL_EVIDENCE, evidenceTally } from '@/domain/evidence/tally';
 import { type AppStore } from '@/store/app-store';
 
 import { watchMidnight } from './midnight';
-import { expireNotices } from './notice-timer';
 import { reminderSync } from './reminder-sync';
 import { snapshotSync } from './snapshot-sync';
+import { expireToasts } from './toast-timer';
 
 // Long enough for the tap that caused a change to be painted first.
 const SETTLE_MS = 100;
@@ -18,7 +18,7 @@ export function startEffects(store: AppStore): () => void {
 
   function followJournal(): void {
     clearTimeout(timer);
-    actions.secure();
+    actions.flush();
     void reminders();
     void snapshot.publish();
     // Counted ahead, so that the first tap on Log does not pay for years of attempts.
@@ -45,7 +45,7 @@ export function startEffects(store: AppStore): () => void {
   const stops = [
     () => clearTimeout(timer),
     watchMidnight(store),
-    expireNotices(store),
+    expireToasts(store),
     services.billing.onReport(actions.takeStoreReport),
     services.glance.onInbox(
       () => void actions.drainInbox().then(followJournal)

@@ -3,18 +3,22 @@ import {
   editAttempt,
   logAttempt,
   removeDoubleAttempt,
-} from '@/domain/attempts';
-import { checkIn } from '@/domain/check-ins';
-import { findAttempt } from '@/domain/evidence';
+} from '@/domain/attempts/attempts';
+import { checkIn } from '@/domain/attempts/check-ins';
+import { closePrediction, goIn } from '@/domain/attempts/predictions';
+import { findAttempt } from '@/domain/evidence/evidence';
 import {
   type AttemptForm,
   type CheckInForm,
   type FearForm,
-} from '@/domain/forms';
-import { withDevice } from '@/domain/journal';
-import { type Attempt, type Quest, type QuestFacts } from '@/domain/model';
-import { closePrediction, goIn } from '@/domain/predictions';
-import { rewardFor } from '@/domain/reward';
+} from '@/domain/journal/forms';
+import { withDevice } from '@/domain/journal/journal';
+import {
+  type Attempt,
+  type Quest,
+  type QuestFacts,
+} from '@/domain/journal/model';
+import { rewardFor } from '@/domain/rewards/reward';
 
 import { type Core } from '../core';
 
@@ -36,7 +40,7 @@ export function attemptActions(core: Core): AttemptActions {
     (remove: typeof deleteAttempt) =>
     (attempt: Attempt): boolean => {
       if (!commit((journal) => remove(journal, attempt))) return false;
-      drafts.drop(`attempt-edit/${attempt.id}`, `check-in/${attempt.id}`);
+      drafts.remove(`attempt-edit/${attempt.id}`, `check-in/${attempt.id}`);
       return true;
     };
 
@@ -47,13 +51,13 @@ export function attemptActions(core: Core): AttemptActions {
       // The fear is stored now. Whatever was typed for afterwards stays a draft.
       const key = `attempt/${quest.id}` as const;
       const { fearText, fearLevel, ...afterwards } = drafts.read(key) ?? {};
-      drafts.keep(key, afterwards);
+      drafts.write(key, afterwards);
       return true;
     },
 
     discardPrediction(questId) {
       if (!commit((journal) => closePrediction(journal, questId))) return false;
-      drafts.drop(`attempt/${questId}`);
+      drafts.remove(`attempt/${questId}`);
       return true;
     },
 

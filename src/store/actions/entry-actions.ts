@@ -1,6 +1,6 @@
-import { deleteEntry, saveEntry } from '@/domain/entries';
-import { type EntryForm } from '@/domain/forms';
-import { type JournalEntry } from '@/domain/model';
+import { deleteEntry, saveEntry } from '@/domain/journal/entries';
+import { type EntryForm } from '@/domain/journal/forms';
+import { type JournalEntry } from '@/domain/journal/model';
 
 import { type Core } from '../core';
 
@@ -16,7 +16,7 @@ export function entryActions({ commit, drafts }: Core): EntryActions {
 
     deleteEntry(entry) {
       if (!commit((journal) => deleteEntry(journal, entry))) return false;
-      drafts.drop(`entry/${entry.id}`);
+      drafts.remove(`entry/${entry.id}`);
       return true;
     },
   };

@@ -1,9 +1,12 @@
 import record from '@test/fixtures/inbox-record.json';
 import { form, QUEST, testApp } from '@test/test-app';
 
-import { questsFrom } from '@/domain/catalog';
-import { doubleOf, recentlyIncomplete } from '@/domain/incomplete';
-import { openPredictions, predictionBehind } from '@/domain/predictions';
+import { doubleOf, recentlyIncomplete } from '@/domain/attempts/incomplete';
+import {
+  openPredictions,
+  predictionBehind,
+} from '@/domain/attempts/predictions';
+import { questsFrom } from '@/domain/quests/catalog';
 
 const file = (fields = {}, name = 'tap.json') => ({
   name,
@@ -23,7 +26,7 @@ it('stores a late tap on its own date, with no fear or ratings, and shows it on 
     fearText: '',
     fearLevel: null,
     actualDiscomfort: null,
-    xpAwarded: 20,
+    difficulty: 2,
     needsCompletion: true,
   });
   expect(app.journal.stamps.rows()).toMatchObject([{ date: '2027-01-21' }]);
@@ -155,7 +158,7 @@ it('suspects a double only for the same quest and date on the phone', async () =
 it('moves what was typed for a prediction to the form that completes its tap', async () => {
   const app = testApp();
   app.goIn(QUEST.boldness2);
-  app.drafts.keep(`attempt/${QUEST.boldness2}`, {
+  app.drafts.write(`attempt/${QUEST.boldness2}`, {
     outcome: 'no',
     actualText: 'My story',
   });

@@ -2,12 +2,12 @@ import {
   type InboxRecord,
   readInboxRecord,
   receiveRecord,
-} from '@/domain/inbox';
-import { openPrediction } from '@/domain/predictions';
+} from '@/domain/attempts/inbox';
+import { openPrediction } from '@/domain/attempts/predictions';
 import { type InboxFile } from '@/services/glance/glance';
 
 import { type Core } from '../core';
-import { inTurn } from '../in-turn';
+import { oneAtATime } from '../one-at-a-time';
 
 export type InboxActions = {
   drainInbox(): Promise<void>;
@@ -29,7 +29,7 @@ export function inboxActions(core: Core): InboxActions {
       // The tap answered the prediction, so what was typed for it moves to the form that completes the tap.
       const key = `attempt/${record.questId}` as const;
       const { outcome, date, ...typed } = drafts.read(key) ?? {};
-      if (drafts.keep(`attempt-edit/${record.id}`, typed)) drafts.drop(key);
+      if (drafts.write(`attempt-edit/${record.id}`, typed)) drafts.remove(key);
     }
     return true;
   }
@@ -42,10 +42,10 @@ export function inboxActions(core: Core): InboxActions {
   }
 
   return {
-    drainInbox: inTurn(async () => {
-      const { condition, journal } = state.getState();
+    drainInbox: oneAtATime(async () => {
+      const { status, journal } = state.getState();
       // Onboarding may yet restore a backup, which would replace what was taken in.
-      if (condition !== 'whole' || !journal.settings.onboarded) return;
+      if (status !== 'open' || !journal.settings.onboarded) return;
       await Promise.allSettled((await glance.readInbox()).map(take));
     }),
 

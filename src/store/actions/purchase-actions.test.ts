@@ -1,7 +1,7 @@
 import { settle, testApp } from '@test/test-app';
 
-import { availableQuest, BUNDLED_QUESTS } from '@/domain/catalog';
-import { suggestedIds } from '@/domain/suggestions';
+import { availableQuest, BUNDLED_QUESTS } from '@/domain/quests/catalog';
+import { suggestedIds } from '@/domain/quests/suggestions';
 
 const openQuests = (app) =>
   BUNDLED_QUESTS.filter(({ id }) => availableQuest(app.state, id)).length;
@@ -44,7 +44,7 @@ it.each([
   ['offline', expect.stringContaining('store is unreachable')],
 ])('%s unlocks nothing', async (storeMode, message) => {
   const app = await afterBuying('bundle', { storeMode });
-  expect([openQuests(app), app.state.notice?.text]).toEqual([75, message]);
+  expect([openQuests(app), app.state.toast?.text]).toEqual([75, message]);
 });
 
 it('unlocks a pending purchase that finishes while the app is closed', async () => {

@@ -1,17 +1,18 @@
 import { z } from 'zod';
 import { shallow } from 'zustand/vanilla/shallow';
 
-import { applyReport, ownedPacks } from '@/domain/entitlements';
-import { parseJson } from '@/domain/json';
+import { parseJson } from '@/domain/journal/json';
+import { applyReport, ownedPacks } from '@/domain/purchases/entitlements';
 import {
-  type BillingResult,
   type Entitlement,
   PRODUCT_IDS,
   type ProductId,
   type StoreReport,
-} from '@/services/billing/billing';
+} from '@/domain/purchases/products';
+import { type BillingResult } from '@/services/billing/billing';
 
-import { type AppState, type Core } from '../core';
+import { type AppState } from '../app-state';
+import { type Core } from '../core';
 import { succeeds } from '../succeeds';
 
 export type PurchaseActions = {
@@ -58,7 +59,7 @@ export function purchaseActions(core: Core): PurchaseActions {
       packs: shallow(packs, owned) ? packs : owned,
       pendingProducts: report.pending,
     }));
-    core.note();
+    core.commitLater();
     // The store hands an unfinished purchase over again, so both steps get another try.
     if (succeeds(() => cache.set(CACHE_KEY, JSON.stringify(entitlements)))) {
       void Promise.allSettled(report.granted.map((e) => billing.finish(e)));
@@ -77,7 +78,7 @@ export function purchaseActions(core: Core): PurchaseActions {
     );
     if (result.status === 'answered') takeStoreReport(result.report);
     const failure = FAILURES[result.status];
-    if (failure) core.fail(failure);
+    if (failure) core.showError(failure);
     return result.status;
   }
 
@@ -85,7 +86,7 @@ export function purchaseActions(core: Core): PurchaseActions {
     async buy(productId) {
       const status = await ask(productId, () => billing.buy(productId));
       if (status === 'answered') {
-        core.tell('Thank you. Your new quests are in the Library.');
+        core.showToast('Thank you. Your new quests are in the Library.');
       }
       if (status === 'pending') {
         state.setState(({ pendingProducts }) => ({
@@ -98,7 +99,7 @@ export function purchaseActions(core: Core): PurchaseActions {
       if ((await ask('restore', () => billing.restore())) !== 'answered') {
         return;
       }
-      core.tell(
+      core.showToast(
         entitlements.length > 0
           ? 'Your purchases are restored.'
           : 'The store has no purchases for this account.'

@@ -1,10 +1,14 @@
-import { clearCurrent, setCurrent } from '@/domain/current-quest';
-import { deleteQuest, saveQuest, stepDown } from '@/domain/custom-quests';
-import { type QuestForm, type RehearsalForm } from '@/domain/forms';
-import { type Quest } from '@/domain/model';
-import { openPrediction } from '@/domain/predictions';
-import { rehearse } from '@/domain/rehearsals';
-import { skipQuest } from '@/domain/suggestions';
+import { openPrediction } from '@/domain/attempts/predictions';
+import { type QuestForm, type RehearsalForm } from '@/domain/journal/forms';
+import { type CustomQuest, type Quest } from '@/domain/journal/model';
+import { clearCurrent, setCurrent } from '@/domain/quests/current-quest';
+import {
+  deleteQuest,
+  saveQuest,
+  stepDown,
+} from '@/domain/quests/custom-quests';
+import { rehearse } from '@/domain/quests/rehearsals';
+import { skipQuest } from '@/domain/quests/suggestions';
 
 import { type Core } from '../core';
 
@@ -15,7 +19,7 @@ export type QuestActions = {
   stepDown(largerId: string, smallerId: string): boolean;
   rehearse(questId: string, form: RehearsalForm): boolean;
   saveQuest(id: string, form: QuestForm, larger?: Quest): boolean;
-  deleteQuest(quest: Quest): boolean;
+  deleteQuest(quest: CustomQuest): boolean;
 };
 
 export function questActions(core: Core): QuestActions {
@@ -46,10 +50,10 @@ export function questActions(core: Core): QuestActions {
         return false;
       }
       const { id } = quest;
-      drafts.drop(`quest/${id}`, `quest-copy/${id}`, `rehearsal/${id}`);
+      drafts.remove(`quest/${id}`, `quest-copy/${id}`, `rehearsal/${id}`);
       // An open prediction can still be finished, and keeps what was typed for it.
       if (!openPrediction(state.getState().journal, id)) {
-        drafts.drop(`attempt/${id}`);
+        drafts.remove(`attempt/${id}`);
       }
       return true;
     },

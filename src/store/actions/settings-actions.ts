@@ -1,5 +1,5 @@
-import { withDevice, withSettings } from '@/domain/journal';
-import { type Settings } from '@/domain/model';
+import { withDevice, withSettings } from '@/domain/journal/journal';
+import { type Settings } from '@/domain/journal/model';
 
 import { type Core } from '../core';
 

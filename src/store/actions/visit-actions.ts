@@ -6,10 +6,10 @@ export type VisitActions = {
   /** The app has come to the front. */
   beginVisit(): void;
   /** Stores what is only noted so far, and mends a copy that is behind or damaged. */
-  secure(): void;
-  tell(text: string): void;
-  fail(text: string): void;
-  dismissNotice(): void;
+  flush(): void;
+  showToast(text: string): void;
+  showError(text: string): void;
+  dismissToast(): void;
 };
 
 export function visitActions(core: Core): VisitActions {
@@ -19,7 +19,7 @@ export function visitActions(core: Core): VisitActions {
     if (core.moment().today !== state.getState().today) {
       state.setState({ justLoggedIds: [] });
     }
-    core.note();
+    core.commitLater();
   }
 
   return {
@@ -28,9 +28,9 @@ export function visitActions(core: Core): VisitActions {
       state.setState({ justLoggedIds: [] });
       followClock();
     },
-    secure: core.secure,
-    tell: core.tell,
-    fail: core.fail,
-    dismissNotice: () => state.setState({ notice: null }),
+    flush: core.flush,
+    showToast: core.showToast,
+    showError: core.showError,
+    dismissToast: () => state.setState({ toast: null }),
   };
 }

@@ -13,9 +13,9 @@ import {
   Select,
   Title,
 } from '@/components/ui';
-import { attemptDays } from '@/domain/attempts';
-import { nameDay } from '@/domain/dates';
-import { type Prediction, type QuestFacts } from '@/domain/model';
+import { attemptDays } from '@/domain/attempts/attempts';
+import { nameDay } from '@/domain/calendar/dates';
+import { type Prediction, type QuestFacts } from '@/domain/journal/model';
 import { Quote } from '@/features/evidence';
 import { useActions, useToday } from '@/store/hooks';
 

@@ -4,8 +4,8 @@ import { View } from 'react-native';
 import { DraftNotice } from '@/components/form';
 import { goToToday, Screen } from '@/components/screen';
 import { Button, Eyebrow, Title } from '@/components/ui';
-import { fearForm } from '@/domain/forms';
-import { type Quest } from '@/domain/model';
+import { fearForm } from '@/domain/journal/forms';
+import { type Quest } from '@/domain/journal/model';
 import { RetryNotice, ScriptCard } from '@/features/quests';
 import { useActions } from '@/store/hooks';
 

@@ -4,7 +4,7 @@ import { type ReactNode, useState } from 'react';
 import { FormText } from '@/components/form';
 import { pathTo } from '@/components/screen';
 import { Button } from '@/components/ui';
-import { type JournalEntry } from '@/domain/model';
+import { type JournalEntry } from '@/domain/journal/model';
 
 import { type AttemptFormApi } from '../attempt-form';
 

@@ -3,8 +3,12 @@ import { useWatch } from 'react-hook-form';
 
 import { FormChoices, FormScale, FormText } from '@/components/form';
 import { Note, optionsOf } from '@/components/ui';
-import { OUTCOME_HINT, OUTCOME_LABELS, VERDICT_LABELS } from '@/domain/labels';
-import { OUTCOMES, VERDICTS } from '@/domain/model';
+import { OUTCOMES, VERDICTS } from '@/domain/journal/model';
+import {
+  OUTCOME_HINT,
+  OUTCOME_LABELS,
+  VERDICT_LABELS,
+} from '@/domain/words/labels';
 
 import { type AttemptFormApi } from '../attempt-form';
 

@@ -1,15 +1,15 @@
 import { useMemo } from 'react';
 
-import { availableQuest } from '@/domain/catalog';
-import { lastFear } from '@/domain/evidence';
-import { usePresent } from '@/store/hooks';
+import { lastFear } from '@/domain/evidence/evidence';
+import { availableQuest } from '@/domain/quests/catalog';
+import { useJournalState } from '@/store/hooks';
 
 /** The person's last fear for the quest, then its common ones. */
 export function useFearChips(questId: string): string[] {
-  const present = usePresent();
+  const state = useJournalState();
   return useMemo(() => {
-    const last = lastFear(present.journal, questId);
-    const common = availableQuest(present, questId)?.commonFears ?? [];
+    const last = lastFear(state.journal, questId);
+    const common = availableQuest(state, questId)?.commonFears ?? [];
     return [...new Set(last ? [last, ...common] : common)];
-  }, [present, questId]);
+  }, [state, questId]);
 }

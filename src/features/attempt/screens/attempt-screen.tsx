@@ -2,10 +2,14 @@ import { useLocalSearchParams } from 'expo-router';
 import { type ReactNode, useState } from 'react';
 
 import { useDraftForm } from '@/components/form';
-import { factsOf } from '@/domain/catalog';
-import { attemptForm, type AttemptFormInput, fearForm } from '@/domain/forms';
-import { type Prediction, type Quest } from '@/domain/model';
-import { openPrediction } from '@/domain/predictions';
+import { openPrediction } from '@/domain/attempts/predictions';
+import {
+  attemptForm,
+  type AttemptFormInput,
+  fearForm,
+} from '@/domain/journal/forms';
+import { type Prediction, type Quest } from '@/domain/journal/model';
+import { factsOf } from '@/domain/quests/catalog';
 import { QuestGate } from '@/features/quests';
 import { useJournal } from '@/store/hooks';
 

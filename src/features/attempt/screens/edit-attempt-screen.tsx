@@ -4,11 +4,11 @@ import { type ReactNode, useState } from 'react';
 import { DraftNotice, useDraftForm } from '@/components/form';
 import { goBack, goToToday, NotFoundScreen, Screen } from '@/components/screen';
 import { Button, Title } from '@/components/ui';
-import { noteOf } from '@/domain/entries';
-import { findAttempt } from '@/domain/evidence';
-import { attemptForm } from '@/domain/forms';
-import { type Attempt } from '@/domain/model';
-import { predictionBehind } from '@/domain/predictions';
+import { predictionBehind } from '@/domain/attempts/predictions';
+import { findAttempt } from '@/domain/evidence/evidence';
+import { noteOf } from '@/domain/journal/entries';
+import { attemptForm } from '@/domain/journal/forms';
+import { type Attempt } from '@/domain/journal/model';
 import { DoubleNotice } from '@/features/evidence';
 import { useActions, useJournal } from '@/store/hooks';
 

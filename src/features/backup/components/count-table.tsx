@@ -2,9 +2,9 @@ import { type ReactNode } from 'react';
 import { View } from 'react-native';
 
 import { Caption, Card, Text } from '@/components/ui';
-import { ownQuests } from '@/domain/catalog';
-import { type Tables } from '@/domain/journal';
-import { formatNumber } from '@/domain/labels';
+import { type Tables } from '@/domain/journal/journal';
+import { ownQuests } from '@/domain/quests/catalog';
+import { formatNumber } from '@/domain/words/labels';
 
 const COUNTS: Record<string, (tables: Tables) => number> = {
   Attempts: (tables) => tables.attempts.size,

@@ -2,8 +2,13 @@ import { type ReactNode, useMemo } from 'react';
 
 import { Button, Dialog, Text } from '@/components/ui';
 import { type Backup, type BackupReading } from '@/domain/backup/read-backup';
-import { dateOf, formatDate } from '@/domain/dates';
-import { useActions, useAppState, useJournal } from '@/store/hooks';
+import { dateOf, formatDate } from '@/domain/calendar/dates';
+import {
+  useActions,
+  useAppState,
+  useJournal,
+  useWallClock,
+} from '@/store/hooks';
 
 import { CountTable } from './count-table';
 import { ExportButton } from './export-button';
@@ -12,13 +17,14 @@ type ConfirmProps = { backup: Backup; onClose: () => void };
 
 function ConfirmImport({ backup, onClose }: ConfirmProps): ReactNode {
   const { importBackup, readableJournal } = useActions();
+  const clock = useWallClock();
   const journal = useJournal();
-  const isWhole = useAppState((state) => state.condition === 'whole');
-  const hasNothingToLose = !journal.settings.onboarded && isWhole;
+  const isOpen = useAppState((state) => state.status === 'open');
+  const hasNothingToLose = !journal.settings.onboarded && isOpen;
   // Reading a damaged journal validates every row of both copies.
   const onPhone = useMemo(
-    () => (isWhole ? journal : readableJournal()),
-    [isWhole, journal, readableJournal]
+    () => (isOpen ? journal : readableJournal()),
+    [isOpen, journal, readableJournal]
   );
 
   function confirm(): void {
@@ -33,7 +39,7 @@ function ConfirmImport({ backup, onClose }: ConfirmProps): ReactNode {
       action={<Button label="Replace my data" onPress={confirm} />}
     >
       <Text tone="muted">
-        {`It was made on ${formatDate(dateOf(backup.exportedAt), 'full')}, and takes the place of everything in the app now.`}
+        {`It was made on ${formatDate(dateOf(backup.exportedAt, clock), 'full')}, and takes the place of everything in the app now.`}
       </Text>
       <CountTable columns={{ 'This phone': onPhone, Backup: backup.tables }} />
       {!hasNothingToLose && (

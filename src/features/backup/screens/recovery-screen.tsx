@@ -53,7 +53,7 @@ function Damaged(): ReactNode {
 }
 
 export function RecoveryScreen(): ReactNode {
-  if (useAppState((state) => state.condition) !== 'newer') return <Damaged />;
+  if (useAppState((state) => state.status) !== 'newer') return <Damaged />;
   return (
     <Screen>
       <EmptyState

@@ -8,7 +8,11 @@ import Animated, {
 } from 'react-native-reanimated';
 
 import { Glow, Stamp } from '@/components/ui';
-import { dayOfMonth, formatDate, type LocalDate } from '@/domain/dates';
+import {
+  dayOfMonth,
+  formatDate,
+  type LocalDate,
+} from '@/domain/calendar/dates';
 
 const SPRING = { mass: 1, stiffness: 260, damping: 16 };
 

@@ -1,7 +1,7 @@
 import { type ReactNode } from 'react';
 
 import { Card, Eyebrow, Note, Text } from '@/components/ui';
-import { type AchievementRule } from '@/domain/achievements';
+import { type AchievementRule } from '@/domain/rewards/achievements';
 
 export function NewAchievements({
   earned,

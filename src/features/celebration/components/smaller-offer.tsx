@@ -1,7 +1,7 @@
 import { type ReactNode } from 'react';
 
 import { Eyebrow, LinkCard, Text } from '@/components/ui';
-import { type Quest } from '@/domain/model';
+import { type Quest } from '@/domain/journal/model';
 import { useMakeSmaller } from '@/features/quests';
 
 const OFFERS = {

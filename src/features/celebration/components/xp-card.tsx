@@ -1,8 +1,8 @@
 import { type ReactNode } from 'react';
 
 import { Card, Meter, Spread, Text, XpPill } from '@/components/ui';
-import { type Reward } from '@/domain/reward';
-import { levelAt, sumXp, xpLines } from '@/domain/xp';
+import { type Reward } from '@/domain/rewards/reward';
+import { levelAt, sumXp, xpLines } from '@/domain/rewards/xp';
 
 export function XpCard({ reward }: { reward: Reward }): ReactNode {
   const lines = xpLines(reward.attempt);

@@ -4,12 +4,12 @@ import { useWindowDimensions, View } from 'react-native';
 
 import { goToToday, Screen } from '@/components/screen';
 import { Button, Card, Eyebrow, Text, Title } from '@/components/ui';
-import { availableQuest } from '@/domain/catalog';
-import { happened } from '@/domain/evidence';
-import { formatNumber } from '@/domain/labels';
-import { type Reward } from '@/domain/reward';
+import { happened } from '@/domain/evidence/evidence';
+import { availableQuest } from '@/domain/quests/catalog';
+import { type Reward } from '@/domain/rewards/reward';
+import { formatNumber } from '@/domain/words/labels';
 import { GapBars } from '@/features/evidence';
-import { useAppState, usePresent, useServices } from '@/store/hooks';
+import { useAppState, useJournalState, useServices } from '@/store/hooks';
 
 import { LandingStamp } from '../components/landing-stamp';
 import { NewAchievements } from '../components/new-achievements';
@@ -19,15 +19,15 @@ import { greetingFor } from '../greeting';
 
 function Celebration({ reward }: { reward: Reward }): ReactNode {
   const { haptics } = useServices();
-  const present = usePresent();
-  const { hapticsOn } = present.journal.settings;
+  const state = useJournalState();
+  const { hapticsOn } = state.journal.settings;
   useEffect(() => {
     if (hapticsOn) haptics.pulse();
   }, [haptics, hapticsOn]);
 
   const { attempt } = reward;
   const { title, body } = greetingFor(attempt);
-  const quest = availableQuest(present, attempt.questId);
+  const quest = availableQuest(state, attempt.questId);
   const stampSize = Math.min(156, useWindowDimensions().height / 5.4);
   return (
     <Screen footer={<Button label="Back to Today" onPress={goToToday} />}>

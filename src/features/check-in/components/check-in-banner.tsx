@@ -2,12 +2,12 @@ import { router } from 'expo-router';
 import { type ReactNode } from 'react';
 
 import { Caption, Icon, LinkCard, Text } from '@/components/ui';
-import { bannerCheckIns } from '@/domain/check-ins';
-import { nameDay, shiftDays } from '@/domain/dates';
-import { useAppState, usePresent } from '@/store/hooks';
+import { bannerCheckIns } from '@/domain/attempts/check-ins';
+import { nameDay, shiftDays } from '@/domain/calendar/dates';
+import { useAppState, useJournalState } from '@/store/hooks';
 
 export function CheckInBanner(): ReactNode {
-  const { journal, today } = usePresent();
+  const { journal, today } = useJournalState();
   const justLoggedIds = useAppState((state) => state.justLoggedIds);
   const [newest] = bannerCheckIns(journal, today, justLoggedIds);
   if (!newest) return null;

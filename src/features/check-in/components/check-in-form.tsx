@@ -16,20 +16,20 @@ import {
   Text,
   Title,
 } from '@/components/ui';
-import { nameDay } from '@/domain/dates';
-import { happened } from '@/domain/evidence';
-import { checkInForm } from '@/domain/forms';
-import { OUTCOME_LABELS } from '@/domain/labels';
-import { type Attempt } from '@/domain/model';
-import { predictionBehind } from '@/domain/predictions';
+import { predictionBehind } from '@/domain/attempts/predictions';
+import { nameDay } from '@/domain/calendar/dates';
+import { happened } from '@/domain/evidence/evidence';
+import { checkInForm } from '@/domain/journal/forms';
+import { type Attempt } from '@/domain/journal/model';
+import { OUTCOME_LABELS } from '@/domain/words/labels';
 import { GapBars, Quote } from '@/features/evidence';
-import { useActions, usePresent } from '@/store/hooks';
+import { useActions, useJournalState } from '@/store/hooks';
 
 type Props = { attempt: Attempt; heading: string; onSaved: () => void };
 
 export function CheckInForm({ attempt, heading, onSaved }: Props): ReactNode {
   const { checkIn, putOffCheckIn } = useActions();
-  const { journal, today } = usePresent();
+  const { journal, today } = useJournalState();
   const { fearText } = predictionBehind(journal, attempt) ?? attempt;
   const draft = useDraftForm(`check-in/${attempt.id}`, checkInForm, {
     rating: null,

@@ -1,14 +1,14 @@
 import { type ReactNode, useState } from 'react';
 
 import { DeadEndScreen, goToToday, useLastSeen } from '@/components/screen';
-import { dueCheckIns } from '@/domain/check-ins';
-import { useActions, usePresent } from '@/store/hooks';
+import { dueCheckIns } from '@/domain/attempts/check-ins';
+import { useActions, useJournalState } from '@/store/hooks';
 
 import { CheckInForm } from '../components/check-in-form';
 
 export function CheckInScreen(): ReactNode {
-  const { tell } = useActions();
-  const { journal, today } = usePresent();
+  const { showToast } = useActions();
+  const { journal, today } = useJournalState();
   const [done, setDone] = useState(0);
   const due = dueCheckIns(journal, today);
   const attempt = useLastSeen(due[0]);
@@ -25,7 +25,7 @@ export function CheckInScreen(): ReactNode {
 
   function next(): void {
     if (due.length > 1) return setDone(done + 1);
-    tell("Checked in. It's saved in your Log.");
+    showToast("Checked in. It's saved in your Log.");
     goToToday();
   }
 

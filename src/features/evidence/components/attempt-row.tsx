@@ -3,9 +3,13 @@ import { type ReactNode } from 'react';
 
 import { pathTo } from '@/components/screen';
 import { Caption, LinkCard, Note, Pill, Spread, Text } from '@/components/ui';
-import { nameDay } from '@/domain/dates';
-import { INCOMPLETE_LABEL, OUTCOME_LABELS, STAT_LABELS } from '@/domain/labels';
-import { type Attempt } from '@/domain/model';
+import { nameDay } from '@/domain/calendar/dates';
+import { type Attempt } from '@/domain/journal/model';
+import {
+  INCOMPLETE_LABEL,
+  OUTCOME_LABELS,
+  STAT_LABELS,
+} from '@/domain/words/labels';
 import { useToday } from '@/store/hooks';
 
 import { GapBars } from './gap-bars';
@@ -15,7 +19,7 @@ export function AttemptRow({ item: attempt }: { item: Attempt }): ReactNode {
   return (
     <LinkCard
       trailing={null}
-      onPress={() => router.navigate(pathTo('entry', attempt.id))}
+      onPress={() => router.navigate(pathTo('logged', attempt.id))}
     >
       <Spread>
         <Caption>{`${day} · ${STAT_LABELS[attempt.stat]}`}</Caption>

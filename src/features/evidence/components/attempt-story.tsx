@@ -1,9 +1,9 @@
 import { type ReactNode } from 'react';
 
 import { Caption, Card, Eyebrow, Text, type Tone } from '@/components/ui';
-import { noteOf } from '@/domain/entries';
-import { VERDICT_LABELS } from '@/domain/labels';
-import { type Attempt } from '@/domain/model';
+import { noteOf } from '@/domain/journal/entries';
+import { type Attempt } from '@/domain/journal/model';
+import { VERDICT_LABELS } from '@/domain/words/labels';
 import { useJournal } from '@/store/hooks';
 
 import { GapBars } from './gap-bars';

@@ -3,9 +3,9 @@ import { View } from 'react-native';
 
 import { goToToday, ListScreen } from '@/components/screen';
 import { Button, EmptyState, Filter, optionsOf } from '@/components/ui';
-import { OUTCOME_LABELS, STAT_LABELS } from '@/domain/labels';
-import { OUTCOMES, STATS } from '@/domain/model';
-import { ALL_EVIDENCE, evidenceTally, matches } from '@/domain/tally';
+import { ALL_EVIDENCE, evidenceTally, matches } from '@/domain/evidence/tally';
+import { OUTCOMES, STATS } from '@/domain/journal/model';
+import { OUTCOME_LABELS, STAT_LABELS } from '@/domain/words/labels';
 import { useJournal } from '@/store/hooks';
 
 import { useNewestRows } from '../hooks/use-newest-rows';

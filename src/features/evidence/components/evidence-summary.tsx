@@ -6,7 +6,7 @@ import {
   formatMean,
   meansOf,
   type Tally,
-} from '@/domain/tally';
+} from '@/domain/evidence/tally';
 
 export function EvidenceSummary({ tally }: { tally: Tally }): ReactNode {
   const sentence = evidenceSentence(tally);

@@ -3,8 +3,8 @@ import { View } from 'react-native';
 import Svg, { Rect } from 'react-native-svg';
 
 import { Caption, colors, Text, type Tone } from '@/components/ui';
-import { fearGap, gapWord } from '@/domain/evidence';
-import { type Attempt } from '@/domain/model';
+import { fearGap, gapWord } from '@/domain/evidence/evidence';
+import { type Attempt } from '@/domain/journal/model';
 
 type Bar = { name: string; rating: number | null; tone: Tone };
 

@@ -1,11 +1,11 @@
 import { router } from 'expo-router';
 import { type ReactNode } from 'react';
 
-import { pathTo } from '@/components/screen';
+import { pathToEdit } from '@/components/screen';
 import { Caption, Icon, LinkCard, Text } from '@/components/ui';
-import { nameDay } from '@/domain/dates';
-import { INCOMPLETE_LABEL, OUTCOME_LABELS } from '@/domain/labels';
-import { type Attempt } from '@/domain/model';
+import { nameDay } from '@/domain/calendar/dates';
+import { type Attempt } from '@/domain/journal/model';
+import { INCOMPLETE_LABEL, OUTCOME_LABELS } from '@/domain/words/labels';
 import { useToday } from '@/store/hooks';
 
 export function IncompleteRow({ attempt }: { attempt: Attempt }): ReactNode {
@@ -18,7 +18,7 @@ export function IncompleteRow({ attempt }: { attempt: Attempt }): ReactNode {
           color="earned"
         />
       }
-      onPress={() => router.navigate(`${pathTo('entry', attempt.id)}/edit`)}
+      onPress={() => router.navigate(pathToEdit(attempt.id))}
     >
       <Text variant="strong">{attempt.questTitle}</Text>
       <Caption>

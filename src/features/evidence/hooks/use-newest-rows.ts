@@ -1,6 +1,6 @@
 import { useMemo, useState } from 'react';
 
-import { type Table } from '@/domain/table';
+import { type Table } from '@/domain/journal/table';
 
 const BATCH = 30;
 

@@ -3,13 +3,13 @@ import { type ReactNode } from 'react';
 
 import { pathTo } from '@/components/screen';
 import { Caption, LinkCard, Pill, Spread, Text } from '@/components/ui';
-import { nameMoment } from '@/domain/dates';
-import { MOOD_LABELS } from '@/domain/labels';
-import { type JournalEntry } from '@/domain/model';
-import { useToday } from '@/store/hooks';
+import { nameMoment } from '@/domain/calendar/dates';
+import { type JournalEntry } from '@/domain/journal/model';
+import { MOOD_LABELS } from '@/domain/words/labels';
+import { useToday, useWallClock } from '@/store/hooks';
 
 export function EntryRow({ item: entry }: { item: JournalEntry }): ReactNode {
-  const when = nameMoment(entry.createdAt, useToday());
+  const when = nameMoment(entry.createdAt, useToday(), useWallClock());
   return (
     <LinkCard
       trailing={null}

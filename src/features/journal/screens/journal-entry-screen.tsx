@@ -14,19 +14,25 @@ import {
   useLastSeen,
 } from '@/components/screen';
 import { Button, ConfirmButton, optionsOf, Text, Title } from '@/components/ui';
-import { nameMoment } from '@/domain/dates';
-import { findEntry } from '@/domain/entries';
-import { findAttempt } from '@/domain/evidence';
-import { entryForm } from '@/domain/forms';
-import { MOOD_LABELS } from '@/domain/labels';
-import { type JournalEntry, MOODS } from '@/domain/model';
-import { useActions, useJournal, usePresent } from '@/store/hooks';
+import { nameMoment } from '@/domain/calendar/dates';
+import { findAttempt } from '@/domain/evidence/evidence';
+import { findEntry } from '@/domain/journal/entries';
+import { entryForm } from '@/domain/journal/forms';
+import { type JournalEntry, MOODS } from '@/domain/journal/model';
+import { MOOD_LABELS } from '@/domain/words/labels';
+import {
+  useActions,
+  useJournal,
+  useJournalState,
+  useWallClock,
+} from '@/store/hooks';
 
 const NEW = 'new';
 
 function Editor({ entry }: { entry?: JournalEntry }): ReactNode {
   const { saveEntry, deleteEntry } = useActions();
-  const { journal, today } = usePresent();
+  const { journal, today } = useJournalState();
+  const clock = useWallClock();
   const attempt = findAttempt(journal, entry?.attemptId ?? null);
   const draft = useDraftForm(`entry/${entry?.id ?? NEW}`, entryForm, {
     body: entry?.body ?? '',
@@ -38,7 +44,7 @@ function Editor({ entry }: { entry?: JournalEntry }): ReactNode {
 
   return (
     <Screen
-      back={entry ? nameMoment(entry.createdAt, today) : 'Journal'}
+      back={entry ? nameMoment(entry.createdAt, today, clock) : 'Journal'}
       footer={<Button label="Save" onPress={save} />}
     >
       <Title>{entry ? 'Journal entry' : 'New entry'}</Title>

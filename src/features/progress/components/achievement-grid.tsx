@@ -2,7 +2,7 @@ import { type ReactNode } from 'react';
 import { View } from 'react-native';
 
 import { Caption, Card, Heading, Icon, Spread, Text } from '@/components/ui';
-import { ACHIEVEMENTS, unlockedAt } from '@/domain/achievements';
+import { ACHIEVEMENTS, unlockedAt } from '@/domain/rewards/achievements';
 import { useJournal } from '@/store/hooks';
 
 export function AchievementGrid(): ReactNode {

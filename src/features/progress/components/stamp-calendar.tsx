@@ -1,9 +1,9 @@
 import { router } from 'expo-router';
 import { memo, type ReactNode, useMemo, useState } from 'react';
-import { Pressable, View } from 'react-native';
+import { View } from 'react-native';
 
 import { pathTo } from '@/components/screen';
-import { Caption, Card, Pager, Stamp } from '@/components/ui';
+import { Caption, Card, Pager, Stamp, Tappable } from '@/components/ui';
 import {
   dayOfMonth,
   firstOfMonth,
@@ -12,9 +12,9 @@ import {
   monthWeeks,
   nameMonth,
   shiftMonths,
-} from '@/domain/dates';
-import { plural } from '@/domain/labels';
-import { usePresent } from '@/store/hooks';
+} from '@/domain/calendar/dates';
+import { plural } from '@/domain/words/labels';
+import { useJournalState } from '@/store/hooks';
 
 import { useJournalSpan } from '../hooks/use-journal-span';
 
@@ -35,19 +35,19 @@ const Day = memo(function Day({
     );
   }
   return (
-    <Pressable
+    <Tappable
       role="button"
       aria-label={`${formatDate(date, 'full')}, stamped`}
       onPress={() => router.navigate(pathTo('day', date))}
       className="size-11 items-center justify-center active:opacity-70"
     >
       <Stamp size={38} figure={dayOfMonth(date)} />
-    </Pressable>
+    </Tappable>
   );
 });
 
 export function StampCalendar(): ReactNode {
-  const { journal, today } = usePresent();
+  const { journal, today } = useJournalState();
   const { from, to } = useJournalSpan();
   const [offset, setOffset] = useState(0);
   const month = shiftMonths(firstOfMonth(today), offset);

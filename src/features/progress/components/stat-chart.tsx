@@ -2,8 +2,8 @@ import { type ReactNode } from 'react';
 import { View } from 'react-native';
 
 import { Card, Meter, Text } from '@/components/ui';
-import { formatNumber, STAT_LABELS } from '@/domain/labels';
-import { type StatTotal } from '@/domain/totals';
+import { type StatTotal } from '@/domain/rewards/totals';
+import { formatNumber, STAT_LABELS } from '@/domain/words/labels';
 
 const SHORTEST_SCALE = 100;
 

@@ -2,8 +2,8 @@ import { router } from 'expo-router';
 import { type ReactNode } from 'react';
 
 import { Eyebrow, LinkCard, Text } from '@/components/ui';
-import { plural } from '@/domain/labels';
-import { type Week } from '@/domain/week';
+import { type Week } from '@/domain/evidence/week';
+import { plural } from '@/domain/words/labels';
 
 import { describeGap } from '../describe-gap';
 

@@ -11,8 +11,8 @@ import {
   LinkCard,
   Text,
 } from '@/components/ui';
-import { formatMean } from '@/domain/tally';
-import { type Week } from '@/domain/week';
+import { formatMean } from '@/domain/evidence/tally';
+import { type Week } from '@/domain/evidence/week';
 import { Quote } from '@/features/evidence';
 
 import { describeGap } from '../describe-gap';
@@ -52,7 +52,7 @@ export function WeekSummary({ week }: { week: Week }): ReactNode {
       {best && (
         <LinkCard
           edge="earned"
-          onPress={() => router.navigate(pathTo('entry', best.id))}
+          onPress={() => router.navigate(pathTo('logged', best.id))}
         >
           <Eyebrow>Best moment</Eyebrow>
           <Text variant="display">{best.questTitle}</Text>

@@ -4,12 +4,12 @@ import { View } from 'react-native';
 
 import { ListScreen, NotFoundScreen } from '@/components/screen';
 import { EmptyState, Stamp, Title } from '@/components/ui';
-import { dayOfMonth, formatDate } from '@/domain/dates';
+import { dayOfMonth, formatDate } from '@/domain/calendar/dates';
 import { AttemptRow } from '@/features/evidence';
 import { useJournal } from '@/store/hooks';
 
 export function DayScreen(): ReactNode {
-  const { date } = useLocalSearchParams<{ date: string }>();
+  const { id: date } = useLocalSearchParams<{ id: string }>();
   const journal = useJournal();
   if (!journal.stamps.get(date)) return <NotFoundScreen />;
   return (

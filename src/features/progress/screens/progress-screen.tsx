@@ -3,11 +3,11 @@ import { View } from 'react-native';
 
 import { Screen, TabTitle } from '@/components/screen';
 import { Meter, Spread, Text } from '@/components/ui';
-import { formatNumber } from '@/domain/labels';
-import { statTotals, totalXp } from '@/domain/totals';
-import { weekOf } from '@/domain/week';
-import { levelAt } from '@/domain/xp';
-import { usePresent } from '@/store/hooks';
+import { weekOf } from '@/domain/evidence/week';
+import { statTotals, totalXp } from '@/domain/rewards/totals';
+import { levelAt } from '@/domain/rewards/xp';
+import { formatNumber } from '@/domain/words/labels';
+import { useJournalState } from '@/store/hooks';
 
 import { AchievementGrid } from '../components/achievement-grid';
 import { StampCalendar } from '../components/stamp-calendar';
@@ -15,7 +15,7 @@ import { StatChart } from '../components/stat-chart';
 import { WeekCard } from '../components/week-card';
 
 export function ProgressScreen(): ReactNode {
-  const { journal, today } = usePresent();
+  const { journal, today } = useJournalState();
   const xp = totalXp(journal);
   const { level, toNext, progress } = levelAt(xp);
   return (

@@ -2,16 +2,16 @@ import { type ReactNode, useState } from 'react';
 
 import { ListScreen } from '@/components/screen';
 import { Card, EmptyState, Pager, Title } from '@/components/ui';
-import { mondayOf, nameWeek, shiftDays } from '@/domain/dates';
-import { weekOf } from '@/domain/week';
+import { mondayOf, nameWeek, shiftDays } from '@/domain/calendar/dates';
+import { weekOf } from '@/domain/evidence/week';
 import { AttemptRow } from '@/features/evidence';
-import { usePresent } from '@/store/hooks';
+import { useJournalState } from '@/store/hooks';
 
 import { WeekSummary } from '../components/week-summary';
 import { useJournalSpan } from '../hooks/use-journal-span';
 
 export function WeekScreen(): ReactNode {
-  const { journal, today } = usePresent();
+  const { journal, today } = useJournalState();
   const { from, to } = useJournalSpan();
   const [monday, setMonday] = useState(mondayOf(today));
   const week = weekOf(journal, monday);

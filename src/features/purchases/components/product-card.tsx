@@ -2,10 +2,10 @@ import { type ReactNode } from 'react';
 import { View } from 'react-native';
 
 import { Button, Caption, Card, Note, Spread, Text } from '@/components/ui';
-import { questsFrom } from '@/domain/catalog';
-import { packsIn } from '@/domain/entitlements';
-import { PRODUCT_BLURBS, PRODUCT_LABELS } from '@/domain/labels';
-import { type PackId, type ProductId } from '@/services/billing/billing';
+import { packsIn } from '@/domain/purchases/entitlements';
+import { type PackId, type ProductId } from '@/domain/purchases/products';
+import { questsFrom } from '@/domain/quests/catalog';
+import { PRODUCT_BLURBS, PRODUCT_LABELS } from '@/domain/words/labels';
 import { useActions, useAppState } from '@/store/hooks';
 
 import { type Prices } from '../hooks/use-products';

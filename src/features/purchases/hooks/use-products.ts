@@ -1,6 +1,6 @@
 import { useEffect, useState } from 'react';
 
-import { type Product } from '@/services/billing/billing';
+import { type Product } from '@/domain/purchases/products';
 import { useServices } from '@/store/hooks';
 
 export type Prices = Product[] | 'loading' | 'unreachable';

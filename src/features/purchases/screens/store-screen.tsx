@@ -3,17 +3,17 @@ import { type ReactNode } from 'react';
 
 import { pathTo, Screen } from '@/components/screen';
 import { Button, Card, Note, Text, Title } from '@/components/ui';
-import { findQuest } from '@/domain/catalog';
-import { PRODUCT_LABELS } from '@/domain/labels';
-import { PACK_IDS, PRODUCT_IDS } from '@/services/billing/billing';
-import { useActions, useAppState, usePresent } from '@/store/hooks';
+import { PACK_IDS, PRODUCT_IDS } from '@/domain/purchases/products';
+import { findQuest } from '@/domain/quests/catalog';
+import { PRODUCT_LABELS } from '@/domain/words/labels';
+import { useActions, useAppState, useJournalState } from '@/store/hooks';
 
 import { ProductCard } from '../components/product-card';
 import { useProducts } from '../hooks/use-products';
 
 export function StoreScreen(): ReactNode {
   const { restorePurchases } = useActions();
-  const { journal, packs } = usePresent();
+  const { journal, packs } = useJournalState();
   const request = useAppState((state) => state.storeRequest);
   const { prices, retry } = useProducts();
   // The locked quest that led here, if one did. Its pack comes first.

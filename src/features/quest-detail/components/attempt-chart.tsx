@@ -3,9 +3,9 @@ import { View } from 'react-native';
 import Svg, { G, Path, Text as SvgText } from 'react-native-svg';
 
 import { Caption, Card, colors, Eyebrow, Spread } from '@/components/ui';
-import { isRated } from '@/domain/evidence';
-import { plural } from '@/domain/labels';
-import { type Attempt } from '@/domain/model';
+import { isRated } from '@/domain/evidence/evidence';
+import { type Attempt } from '@/domain/journal/model';
+import { plural } from '@/domain/words/labels';
 
 const MOST_POINTS = 12;
 const WIDTH = 320;

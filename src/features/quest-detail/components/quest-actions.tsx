@@ -1,10 +1,17 @@
 import { router } from 'expo-router';
 import { type ReactNode, useState } from 'react';
-import { Pressable, View } from 'react-native';
+import { View } from 'react-native';
 
 import { goBack, pathTo } from '@/components/screen';
-import { Button, Dialog, Icon, type IconName, Text } from '@/components/ui';
-import { type Quest } from '@/domain/model';
+import {
+  Button,
+  Dialog,
+  Icon,
+  type IconName,
+  Tappable,
+  Text,
+} from '@/components/ui';
+import { type Quest } from '@/domain/journal/model';
 import { useMakeSmaller } from '@/features/quests';
 import { useActions } from '@/store/hooks';
 
@@ -22,7 +29,7 @@ function Action({
   onPress,
 }: ActionProps): ReactNode {
   return (
-    <Pressable
+    <Tappable
       role="button"
       onPress={onPress}
       className="min-h-12 min-w-11 grow items-center justify-center gap-0.5 px-0.5 active:opacity-60"
@@ -31,14 +38,14 @@ function Action({
       <Text variant="caption" tone={tone}>
         {label}
       </Text>
-    </Pressable>
+    </Tappable>
   );
 }
 
 type Props = { quest: Quest; isCurrent: boolean };
 
 export function QuestActions({ quest, isCurrent }: Props): ReactNode {
-  const { setCurrent, clearCurrent, skipQuest, tell } = useActions();
+  const { setCurrent, clearCurrent, skipQuest, showToast } = useActions();
   const { smaller, open } = useMakeSmaller(quest);
   const [isOfferingRehearsal, setIsOfferingRehearsal] = useState(false);
 
@@ -49,7 +56,7 @@ export function QuestActions({ quest, isCurrent }: Props): ReactNode {
 
   function skip(): void {
     if (!skipQuest(quest.id)) return;
-    tell("Skipped for today. That's always allowed.");
+    showToast("Skipped for today. That's always allowed.");
     goBack();
   }
 

@@ -11,12 +11,13 @@ import {
   Title,
   XpPill,
 } from '@/components/ui';
-import { availableQuest, needsBoundaryReminder } from '@/domain/catalog';
-import { attemptsAtQuest } from '@/domain/evidence';
-import { recentlyIncomplete } from '@/domain/incomplete';
-import { describeQuest } from '@/domain/labels';
-import { type Quest } from '@/domain/model';
-import { baseXp } from '@/domain/xp';
+import { recentlyIncomplete } from '@/domain/attempts/incomplete';
+import { attemptsAtQuest } from '@/domain/evidence/evidence';
+import { type Quest } from '@/domain/journal/model';
+import { needsBoundaryReminder } from '@/domain/quests/catalog';
+import { smallerThan } from '@/domain/quests/custom-quests';
+import { baseXp } from '@/domain/rewards/xp';
+import { describeQuest } from '@/domain/words/labels';
 import { IncompleteRow } from '@/features/evidence';
 import {
   DifficultyMark,
@@ -25,17 +26,17 @@ import {
   RetryNotice,
   ScriptCard,
 } from '@/features/quests';
-import { usePresent } from '@/store/hooks';
+import { useJournalState } from '@/store/hooks';
 
 import { AttemptChart } from '../components/attempt-chart';
 import { QuestActions } from '../components/quest-actions';
 
 function QuestDetail({ quest }: { quest: Quest }): ReactNode {
-  const present = usePresent();
+  const state = useJournalState();
   const { id } = quest;
-  const isCurrent = present.journal.settings.currentQuestId === id;
-  const smaller = availableQuest(present, quest.smallerQuestId);
-  const incomplete = recentlyIncomplete(present).find(
+  const isCurrent = state.journal.settings.currentQuestId === id;
+  const smaller = smallerThan(state, quest);
+  const incomplete = recentlyIncomplete(state).find(
     (each) => each.questId === id
   );
   const edit = (): void =>
@@ -74,10 +75,10 @@ function QuestDetail({ quest }: { quest: Quest }): ReactNode {
           Make it easy to say no. Their answer is theirs.
         </Note>
       )}
-      {smaller && (
-        <Note icon="minimize-2">{`One size smaller: ${smaller.title}`}</Note>
+      {smaller.kind === 'quest' && (
+        <Note icon="minimize-2">{`One size smaller: ${smaller.quest.title}`}</Note>
       )}
-      <AttemptChart attempts={attemptsAtQuest(present.journal, id)} />
+      <AttemptChart attempts={attemptsAtQuest(state.journal, id)} />
     </Screen>
   );
 }

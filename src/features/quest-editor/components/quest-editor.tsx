@@ -9,9 +9,10 @@ import {
 } from '@/components/form';
 import { Screen } from '@/components/screen';
 import { Button, optionsOf, Text, Title } from '@/components/ui';
-import { type QuestForm, questForm } from '@/domain/forms';
-import { CATEGORY_LABELS, STAT_LABELS } from '@/domain/labels';
-import { CATEGORIES, type Quest, STATS } from '@/domain/model';
+import { type QuestForm, questForm } from '@/domain/journal/forms';
+import { CATEGORIES, type Quest, STATS } from '@/domain/journal/model';
+import { easierThan } from '@/domain/quests/custom-quests';
+import { CATEGORY_LABELS, STAT_LABELS } from '@/domain/words/labels';
 import { DifficultyPicker } from '@/features/quests';
 import { type DraftKey } from '@/store/drafts';
 import { useActions, useServices } from '@/store/hooks';
@@ -19,7 +20,7 @@ import { useActions, useServices } from '@/store/hooks';
 type Props = {
   title: string;
   intro: string;
-  draftKey: DraftKey;
+  draftKey: DraftKey<'quest' | 'quest-copy'>;
   initial: QuestForm;
   /** The quest being edited, or the one being made smaller. */
   about?: { id?: string; larger?: Quest };
@@ -80,7 +81,7 @@ export function QuestEditor({
         name="difficulty"
         render={({ field }) => (
           <DifficultyPicker
-            below={about?.larger?.difficulty}
+            levels={about?.larger && easierThan(about.larger)}
             value={field.value}
             onChange={field.onChange}
           />

@@ -8,11 +8,11 @@ import {
   useLastSeen,
 } from '@/components/screen';
 import { ConfirmButton } from '@/components/ui';
-import { availableQuest } from '@/domain/catalog';
-import { smallerThan } from '@/domain/custom-quests';
-import { type Quest } from '@/domain/model';
+import { type Quest } from '@/domain/journal/model';
+import { availableQuest } from '@/domain/quests/catalog';
+import { smallerThan } from '@/domain/quests/custom-quests';
 import { QuestGate } from '@/features/quests';
-import { useActions, useAppState, usePresent } from '@/store/hooks';
+import { useActions, useAppState, useJournalState } from '@/store/hooks';
 
 import { QuestEditor } from '../components/quest-editor';
 
@@ -37,7 +37,7 @@ function NewQuest(): ReactNode {
 
 function EditQuest({ id }: { id: string }): ReactNode {
   const { deleteQuest } = useActions();
-  const quest = useLastSeen(availableQuest(usePresent(), id));
+  const quest = useLastSeen(availableQuest(useJournalState(), id));
   if (quest?.source !== 'custom') return <NotFoundScreen />;
   return (
     <QuestEditor
@@ -62,7 +62,7 @@ function EditQuest({ id }: { id: string }): ReactNode {
 
 function SmallerCopy({ larger }: { larger: Quest }): ReactNode {
   // As it was on arrival: saving makes the very copy that this looks for.
-  const [smaller] = useState(smallerThan(usePresent(), larger));
+  const [smaller] = useState(smallerThan(useJournalState(), larger));
   if (smaller.kind !== 'copy')
     return <Redirect href={pathTo('quest', larger.id)} />;
   return (

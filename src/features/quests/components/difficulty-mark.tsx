@@ -2,7 +2,7 @@ import { type ReactNode } from 'react';
 import { View } from 'react-native';
 
 import { Caption } from '@/components/ui';
-import { DIFFICULTIES, type Difficulty } from '@/domain/model';
+import { DIFFICULTIES, type Difficulty } from '@/domain/journal/model';
 
 export function DifficultyMark({ level }: { level: Difficulty }): ReactNode {
   return (

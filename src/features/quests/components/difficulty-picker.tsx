@@ -1,20 +1,19 @@
 import { type ReactNode } from 'react';
 
 import { Caption, Choices, Field, optionsOf } from '@/components/ui';
-import { DIFFICULTY_MEANINGS } from '@/domain/labels';
-import { DIFFICULTIES, type Difficulty } from '@/domain/model';
+import { DIFFICULTIES, type Difficulty } from '@/domain/journal/model';
+import { DIFFICULTY_MEANINGS } from '@/domain/words/labels';
 
 type Props = {
   hint?: string;
-  /** Offers only the levels under this one. */
-  below?: number;
+  levels?: readonly Difficulty[];
   value: Difficulty;
   onChange: (value: Difficulty) => void;
 };
 
 export function DifficultyPicker({
   hint,
-  below = Infinity,
+  levels = DIFFICULTIES,
   value,
   onChange,
 }: Props): ReactNode {
@@ -22,7 +21,7 @@ export function DifficultyPicker({
     <Field label="Difficulty" hint={hint}>
       <Choices
         label="Difficulty"
-        options={optionsOf(DIFFICULTIES.filter((level) => level < below))}
+        options={optionsOf(levels)}
         value={value}
         onChange={onChange}
       />

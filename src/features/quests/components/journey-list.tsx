@@ -3,8 +3,8 @@ import { type ReactNode } from 'react';
 
 import { ListScreen, pathTo } from '@/components/screen';
 import { LinkCard, Text } from '@/components/ui';
-import { JOURNEYS } from '@/domain/catalog';
-import { type Journey } from '@/domain/model';
+import { type Journey } from '@/domain/journal/model';
+import { JOURNEYS } from '@/domain/quests/catalog';
 
 import { JourneyMeter } from './journey-meter';
 

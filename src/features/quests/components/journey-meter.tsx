@@ -2,8 +2,8 @@ import { type ReactNode } from 'react';
 import { View } from 'react-native';
 
 import { Caption, Meter } from '@/components/ui';
-import { journeyProgress } from '@/domain/journeys';
-import { type Journey } from '@/domain/model';
+import { type Journey } from '@/domain/journal/model';
+import { journeyProgress } from '@/domain/quests/journeys';
 import { useJournal } from '@/store/hooks';
 
 export function JourneyMeter({ journey }: { journey: Journey }): ReactNode {

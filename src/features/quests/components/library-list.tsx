@@ -3,20 +3,17 @@ import { View } from 'react-native';
 
 import { ListScreen } from '@/components/screen';
 import { Button, EmptyState, Filter, Input, optionsOf } from '@/components/ui';
-import { CATEGORY_LABELS, STAT_LABELS } from '@/domain/labels';
-import { searchLibrary, WHOLE_LIBRARY } from '@/domain/library';
-import { CATEGORIES, DIFFICULTIES, STATS } from '@/domain/model';
-import { usePresent } from '@/store/hooks';
+import { CATEGORIES, DIFFICULTIES, STATS } from '@/domain/journal/model';
+import { searchLibrary, WHOLE_LIBRARY } from '@/domain/quests/library';
+import { CATEGORY_LABELS, STAT_LABELS } from '@/domain/words/labels';
+import { useJournalState } from '@/store/hooks';
 
 import { QuestRow } from './quest-row';
 
 export function LibraryList({ header }: { header: ReactNode }): ReactNode {
-  const present = usePresent();
+  const state = useJournalState();
   const [filter, setFilter] = useState(WHOLE_LIBRARY);
-  const quests = useMemo(
-    () => searchLibrary(present, filter),
-    [present, filter]
-  );
+  const quests = useMemo(() => searchLibrary(state, filter), [state, filter]);
   return (
     <ListScreen
       items={quests}

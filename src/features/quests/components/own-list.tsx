@@ -3,7 +3,7 @@ import { type ReactNode } from 'react';
 
 import { ListScreen } from '@/components/screen';
 import { Button, EmptyState } from '@/components/ui';
-import { ownQuests } from '@/domain/catalog';
+import { ownQuests } from '@/domain/quests/catalog';
 import { useJournal } from '@/store/hooks';
 
 import { QuestRow } from './quest-row';

@@ -3,9 +3,9 @@ import { type ReactNode } from 'react';
 
 import { ListScreen, pathTo } from '@/components/screen';
 import { Button, Eyebrow, LinkCard, Text } from '@/components/ui';
-import { questsFrom } from '@/domain/catalog';
-import { PRODUCT_BLURBS, PRODUCT_LABELS } from '@/domain/labels';
-import { PACK_IDS, type PackId } from '@/services/billing/billing';
+import { PACK_IDS, type PackId } from '@/domain/purchases/products';
+import { questsFrom } from '@/domain/quests/catalog';
+import { PRODUCT_BLURBS, PRODUCT_LABELS } from '@/domain/words/labels';
 import { useAppState } from '@/store/hooks';
 
 const PACKS = PACK_IDS.map((id) => ({ id }));

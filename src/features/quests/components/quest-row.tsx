@@ -4,9 +4,9 @@ import { View } from 'react-native';
 
 import { pathTo } from '@/components/screen';
 import { Caption, Eyebrow, LinkCard, Text } from '@/components/ui';
-import { isLocked } from '@/domain/catalog';
-import { describeQuest } from '@/domain/labels';
-import { type Quest } from '@/domain/model';
+import { type Quest } from '@/domain/journal/model';
+import { isLocked } from '@/domain/quests/catalog';
+import { describeQuest } from '@/domain/words/labels';
 import { useAppState } from '@/store/hooks';
 
 import { DifficultyMark } from './difficulty-mark';

@@ -1,11 +1,11 @@
 import { type ReactNode } from 'react';
 
 import { Caption, Card, Text } from '@/components/ui';
-import { triedOn } from '@/domain/evidence';
-import { usePresent } from '@/store/hooks';
+import { triedOn } from '@/domain/evidence/evidence';
+import { useJournalState } from '@/store/hooks';
 
 export function RetryNotice({ questId }: { questId: string }): ReactNode {
-  const { journal, today } = usePresent();
+  const { journal, today } = useJournalState();
   if (!triedOn(journal, questId, today)) return null;
   return (
     <Card className="gap-0 bg-lagoon">

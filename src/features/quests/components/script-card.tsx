@@ -1,7 +1,7 @@
 import { type ReactNode } from 'react';
 
 import { Card, Eyebrow, Text } from '@/components/ui';
-import { lastRehearsal } from '@/domain/rehearsals';
+import { lastRehearsal } from '@/domain/quests/rehearsals';
 import { useJournal } from '@/store/hooks';
 
 const LONGEST_IN_DISPLAY_TYPE = 140;

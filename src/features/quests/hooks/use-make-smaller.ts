@@ -1,9 +1,9 @@
 import { router } from 'expo-router';
 
 import { pathTo } from '@/components/screen';
-import { type Smaller, smallerThan } from '@/domain/custom-quests';
-import { type Quest } from '@/domain/model';
-import { useActions, usePresent } from '@/store/hooks';
+import { type Quest } from '@/domain/journal/model';
+import { type Smaller, smallerThan } from '@/domain/quests/custom-quests';
+import { useActions, useJournalState } from '@/store/hooks';
 
 /** The next size down from a quest, and the way there. */
 export function useMakeSmaller(larger: Quest): {
@@ -11,7 +11,7 @@ export function useMakeSmaller(larger: Quest): {
   open: () => void;
 } {
   const { stepDown } = useActions();
-  const smaller = smallerThan(usePresent(), larger);
+  const smaller = smallerThan(useJournalState(), larger);
 
   function open(): void {
     if (smaller.kind === 'rehearse') {

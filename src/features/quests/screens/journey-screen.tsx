@@ -4,8 +4,8 @@ import { View } from 'react-native';
 
 import { NotFoundScreen, pathTo, Screen } from '@/components/screen';
 import { Button, Card, Icon, Text, Title } from '@/components/ui';
-import { findJourney, findQuest } from '@/domain/catalog';
-import { journeyProgress } from '@/domain/journeys';
+import { findJourney, findQuest } from '@/domain/quests/catalog';
+import { journeyProgress } from '@/domain/quests/journeys';
 import { useJournal } from '@/store/hooks';
 
 import { JourneyMeter } from '../components/journey-meter';

@@ -3,9 +3,9 @@ import { type ReactNode } from 'react';
 
 import { ListScreen, NotFoundScreen } from '@/components/screen';
 import { Text, Title } from '@/components/ui';
-import { questsFrom } from '@/domain/catalog';
-import { PRODUCT_BLURBS, PRODUCT_LABELS } from '@/domain/labels';
-import { PACK_IDS } from '@/services/billing/billing';
+import { PACK_IDS } from '@/domain/purchases/products';
+import { questsFrom } from '@/domain/quests/catalog';
+import { PRODUCT_BLURBS, PRODUCT_LABELS } from '@/domain/words/labels';
 import { useAppState } from '@/store/hooks';
 
 import { StoreButton } from '../components/pack-list';

@@ -1,8 +1,8 @@
 import { type ReactNode } from 'react';
 
 import { Checkbox, Field } from '@/components/ui';
-import { CHECKLIST_LABELS } from '@/domain/labels';
-import { CHECKLIST, type ChecklistItem } from '@/domain/model';
+import { CHECKLIST, type ChecklistItem } from '@/domain/journal/model';
+import { CHECKLIST_LABELS } from '@/domain/words/labels';
 
 type Props = {
   ticked: ChecklistItem[];

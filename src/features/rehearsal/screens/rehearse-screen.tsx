@@ -5,9 +5,9 @@ import { Controller } from 'react-hook-form';
 import { DraftNotice, FormText, useDraftForm } from '@/components/form';
 import { goBack, Screen } from '@/components/screen';
 import { Button, Text, Title } from '@/components/ui';
-import { rehearsalForm } from '@/domain/forms';
-import { type Quest } from '@/domain/model';
-import { lastRehearsal } from '@/domain/rehearsals';
+import { rehearsalForm } from '@/domain/journal/forms';
+import { type Quest } from '@/domain/journal/model';
+import { lastRehearsal } from '@/domain/quests/rehearsals';
 import { QuestGate } from '@/features/quests';
 import { useActions, useJournal } from '@/store/hooks';
 

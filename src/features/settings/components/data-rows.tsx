@@ -1,7 +1,7 @@
 import { type ReactNode, useState } from 'react';
 
 import { SettingRow } from '@/components/ui';
-import { formatDate } from '@/domain/dates';
+import { formatDate } from '@/domain/calendar/dates';
 import { DeleteAllDialog, useExport, useImport } from '@/features/backup';
 import { useAppState } from '@/store/hooks';
 

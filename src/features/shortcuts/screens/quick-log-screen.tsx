@@ -16,18 +16,18 @@ import {
   Text,
   Title,
 } from '@/components/ui';
-import { currentQuest } from '@/domain/current-quest';
-import { OUTCOME_HINT, OUTCOME_LABELS } from '@/domain/labels';
-import { type Outcome, OUTCOMES, type Quest } from '@/domain/model';
+import { type Outcome, OUTCOMES, type Quest } from '@/domain/journal/model';
+import { currentQuest } from '@/domain/quests/current-quest';
+import { OUTCOME_HINT, OUTCOME_LABELS } from '@/domain/words/labels';
 import { QuestGate } from '@/features/quests';
-import { useActions, usePresent, useServices } from '@/store/hooks';
+import { useActions, useJournalState, useServices } from '@/store/hooks';
 
 import { NoCurrentQuest } from '../components/no-current-quest';
 
 type Props = { quest: Quest; suggested: Outcome | null };
 
 function Confirmation({ quest, suggested }: Props): ReactNode {
-  const { quickLog, tell } = useActions();
+  const { quickLog, showToast } = useActions();
   const { newId } = useServices();
   // One id for the screen, so that a double tap is one record delivered twice.
   const [id] = useState(() => newId());
@@ -35,7 +35,7 @@ function Confirmation({ quest, suggested }: Props): ReactNode {
 
   function log(): void {
     if (!outcome || !quickLog({ id, questId: quest.id, outcome })) return;
-    tell("Logged. Add the details whenever you're ready.");
+    showToast("Logged. Add the details whenever you're ready.");
     goToToday();
   }
 
@@ -68,7 +68,7 @@ function Confirmation({ quest, suggested }: Props): ReactNode {
 /** Any app can fire a link, so this only ever asks. */
 export function QuickLogScreen(): ReactNode {
   const params = useLocalSearchParams<{ quest?: string; outcome?: string }>();
-  const currentId = useLastSeen(currentQuest(usePresent())?.id);
+  const currentId = useLastSeen(currentQuest(useJournalState())?.id);
   const questId = params.quest ?? currentId;
   const outcome = OUTCOMES.find((each) => each === params.outcome) ?? null;
   if (params.outcome !== undefined && !outcome) return <NotFoundScreen />;

@@ -3,8 +3,8 @@ import { type ReactNode } from 'react';
 
 import { pathTo } from '@/components/screen';
 import { Eyebrow, LinkCard, Text } from '@/components/ui';
-import { nameDay } from '@/domain/dates';
-import { type Prediction } from '@/domain/model';
+import { nameDay } from '@/domain/calendar/dates';
+import { type Prediction } from '@/domain/journal/model';
 import { useToday } from '@/store/hooks';
 
 export function PredictionRow({

@@ -3,12 +3,12 @@ import { type ReactNode } from 'react';
 import { View } from 'react-native';
 
 import { Button, EmptyState, Heading, Icon } from '@/components/ui';
-import { availableQuest, findJourney } from '@/domain/catalog';
-import { triedOn } from '@/domain/evidence';
-import { type Quest } from '@/domain/model';
-import { overflowIds, suggestedIds } from '@/domain/suggestions';
+import { triedOn } from '@/domain/evidence/evidence';
+import { type Quest } from '@/domain/journal/model';
+import { availableQuest, findJourney } from '@/domain/quests/catalog';
+import { overflowIds, suggestedIds } from '@/domain/quests/suggestions';
 import { QuestRow } from '@/features/quests';
-import { usePresent } from '@/store/hooks';
+import { useJournalState } from '@/store/hooks';
 
 function journeyStep(quest: Quest): string | undefined {
   const journey = findJourney(quest.journeyId);
@@ -25,15 +25,15 @@ function QuestGroup({
   title: string;
   ids: string[];
 }): ReactNode {
-  const present = usePresent();
+  const state = useJournalState();
   if (ids.length === 0) return null;
   return (
     <View role="group" aria-label={title} className="gap-2.5">
       <Heading>{title}</Heading>
       {ids
-        .flatMap((id) => availableQuest(present, id) ?? [])
+        .flatMap((id) => availableQuest(state, id) ?? [])
         .map((quest, slot) =>
-          triedOn(present.journal, quest.id, present.today) ? (
+          triedOn(state.journal, quest.id, state.today) ? (
             <QuestRow
               key={quest.id}
               item={quest}
@@ -53,8 +53,8 @@ function QuestGroup({
 }
 
 export function Suggestions(): ReactNode {
-  const present = usePresent();
-  const ids = suggestedIds(present.journal);
+  const state = useJournalState();
+  const ids = suggestedIds(state.journal);
   if (ids.length === 0) {
     return (
       <EmptyState
@@ -73,7 +73,7 @@ export function Suggestions(): ReactNode {
   return (
     <>
       <QuestGroup title="Within reach today" ids={ids} />
-      <QuestGroup title="Skipped yesterday" ids={overflowIds(present)} />
+      <QuestGroup title="Skipped yesterday" ids={overflowIds(state)} />
     </>
   );
 }

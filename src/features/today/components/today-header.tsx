@@ -1,16 +1,16 @@
 import { router } from 'expo-router';
 import { type ReactNode } from 'react';
-import { Pressable, View } from 'react-native';
+import { View } from 'react-native';
 
-import { Spread, Stamp, Text, Title } from '@/components/ui';
-import { formatDate } from '@/domain/dates';
-import { plural } from '@/domain/labels';
-import { usePresent } from '@/store/hooks';
+import { Spread, Stamp, Tappable, Text, Title } from '@/components/ui';
+import { formatDate } from '@/domain/calendar/dates';
+import { plural } from '@/domain/words/labels';
+import { useJournalState } from '@/store/hooks';
 
 import { Horizon } from './horizon';
 
 export function TodayHeader(): ReactNode {
-  const { journal, today } = usePresent();
+  const { journal, today } = useJournalState();
   const count = journal.stamps.size;
   return (
     <Spread className="pb-5 pt-3">
@@ -19,7 +19,7 @@ export function TodayHeader(): ReactNode {
         <Text tone="muted">{formatDate(today, 'weekday')}</Text>
         <Title>Today</Title>
       </View>
-      <Pressable
+      <Tappable
         role="button"
         aria-label={plural(count, 'stamp')}
         onPress={() => router.navigate('/progress')}
@@ -27,7 +27,7 @@ export function TodayHeader(): ReactNode {
       >
         <Stamp size={40} figure={count} isBlank={count === 0} />
         <Text variant="label">{count === 1 ? 'stamp' : 'stamps'}</Text>
-      </Pressable>
+      </Tappable>
     </Spread>
   );
 }

@@ -1,13 +1,13 @@
 import { type ReactNode } from 'react';
 
 import { Screen } from '@/components/screen';
-import { currentQuest } from '@/domain/current-quest';
-import { recentlyIncomplete } from '@/domain/incomplete';
-import { openPredictions } from '@/domain/predictions';
+import { recentlyIncomplete } from '@/domain/attempts/incomplete';
+import { openPredictions } from '@/domain/attempts/predictions';
+import { currentQuest } from '@/domain/quests/current-quest';
 import { CheckInBanner } from '@/features/check-in';
 import { IncompleteRow } from '@/features/evidence';
 import { LockScreenNotice } from '@/features/quests';
-import { usePresent } from '@/store/hooks';
+import { useJournalState } from '@/store/hooks';
 
 import { CurrentQuestCard } from '../components/current-quest-card';
 import { PredictionRow } from '../components/prediction-row';
@@ -15,9 +15,9 @@ import { Suggestions } from '../components/suggestions';
 import { TodayHeader } from '../components/today-header';
 
 export function TodayScreen(): ReactNode {
-  const present = usePresent();
-  const current = currentQuest(present);
-  const predictions = openPredictions(present.journal);
+  const state = useJournalState();
+  const current = currentQuest(state);
+  const predictions = openPredictions(state.journal);
   const ofCurrent = predictions.find((each) => each.questId === current?.id);
   return (
     <Screen>
@@ -30,7 +30,7 @@ export function TodayScreen(): ReactNode {
         .map((prediction) => (
           <PredictionRow key={prediction.questId} prediction={prediction} />
         ))}
-      {recentlyIncomplete(present).map((attempt) => (
+      {recentlyIncomplete(state).map((attempt) => (
         <IncompleteRow key={attempt.id} attempt={attempt} />
       ))}
       <Suggestions />

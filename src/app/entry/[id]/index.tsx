@@ -1,1 +1,0 @@
-export { EntryDetailScreen as default } from '@/features/evidence';

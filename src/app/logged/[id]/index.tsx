@@ -1,0 +1,1 @@
+export { AttemptDetailScreen as default } from '@/features/evidence';

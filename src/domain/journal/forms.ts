@@ -1,0 +1,72 @@
+import { z } from 'zod';
+
+import { field } from './fields';
+
+const text = field.text.trim();
+
+export const fearForm = z.object({
+  fearText: field.fear.trim().min(1, 'Say what you fear, in a few words.'),
+  fearLevel: field.rating.nullable().pipe(field.rating),
+});
+
+export const attemptForm = fearForm
+  .extend({
+    outcome: field.outcome.nullable().pipe(field.outcome),
+    fearCameTrue: field.verdict.nullable(),
+    actualDiscomfort: field.rating.nullable(),
+    actualText: text,
+    note: text,
+    /** Null until the person chooses a day. */
+    date: field.date.nullable(),
+  })
+  .refine(
+    (form) => form.outcome === 'didnt_happen' || form.actualDiscomfort !== null,
+    {
+      path: ['actualDiscomfort'],
+      error: 'Choose how uncomfortable it was.',
+      // Said together with the other fields' messages, not after them.
+      when: () => true,
+    }
+  );
+
+export const checkInForm = z.object({
+  rating: field.rating.nullable().pipe(field.rating),
+  text,
+});
+
+export const questForm = z.object({
+  title: field.title.trim(),
+  instructions: field.instructions.trim(),
+  category: field.category,
+  stat: field.stat,
+  difficulty: field.difficulty,
+});
+
+export const rehearsalForm = z.object({
+  script: text.min(1, "Write a line you'd like to say."),
+  checklist: field.checklist,
+});
+
+export const entryForm = z.object({
+  body: text.min(1, 'Write a few words first.'),
+  mood: field.mood.nullable(),
+});
+
+export type FearForm = z.output<typeof fearForm>;
+export type AttemptForm = z.output<typeof attemptForm>;
+export type AttemptFormInput = z.input<typeof attemptForm>;
+export type CheckInForm = z.output<typeof checkInForm>;
+export type QuestForm = z.output<typeof questForm>;
+export type RehearsalForm = z.output<typeof rehearsalForm>;
+export type EntryForm = z.output<typeof entryForm>;
+
+/** The fields of each form that keeps a draft. */
+export type DraftFields = {
+  attempt: AttemptFormInput;
+  'attempt-edit': AttemptFormInput;
+  'check-in': z.input<typeof checkInForm>;
+  entry: z.input<typeof entryForm>;
+  quest: z.input<typeof questForm>;
+  'quest-copy': z.input<typeof questForm>;
+  rehearsal: z.input<typeof rehearsalForm>;
+};
