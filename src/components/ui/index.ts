@@ -11,6 +11,7 @@ export { Field, type FieldProps } from './field';
 export { Glow } from './glow';
 export { Icon, IconButton, type IconName } from './icon';
 export { Input, type InputProps } from './input';
+export { Landscape } from './landscape';
 export { Meter } from './meter';
 export { Note } from './note';
 export { Pager } from './pager';
