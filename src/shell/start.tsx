@@ -11,7 +11,6 @@ import { createAppStore } from '@/store/app-store';
 import { StoreContext } from '@/store/hooks';
 
 import { startEffects } from './effects/start-effects';
-import { PrivacyCover } from './privacy-cover';
 import { routeFiles } from './route-files';
 import { useAppFonts } from './use-app-fonts';
 
@@ -26,7 +25,6 @@ export function start(services: Services): void {
       <StoreContext value={store}>
         <KeyboardProvider>
           <ExpoRoot context={routeFiles} />
-          <PrivacyCover />
         </KeyboardProvider>
       </StoreContext>
     );
