@@ -47,10 +47,12 @@ export const rehearsalForm = z.object({
   checklist: field.checklist,
 });
 
-export const entryForm = z.object({
-  body: text.min(1, 'Write a few words first.'),
-  mood: field.mood.nullable(),
-});
+export const entryForm = z
+  .object({ body: text, mood: field.mood.nullable() })
+  .refine((form) => form.body !== '' || form.mood !== null, {
+    path: ['body'],
+    error: 'Write a few words, or choose a mood.',
+  });
 
 export type FearForm = z.output<typeof fearForm>;
 export type AttemptForm = z.output<typeof attemptForm>;
