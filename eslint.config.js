@@ -43,6 +43,12 @@ const zones = [
   })),
 ];
 
+const UNGUARDED_TAPS = [
+  'ImportDeclaration[source.value=/^react-native/] > [imported.name=/^(Pressable|Touchable.*|.*Button|Switch)$/]',
+  'ImportDeclaration[source.value="expo-router"] > [imported.name="Link"]',
+  'JSXOpeningElement[name.name=/^(.*Text|Title|Heading|Eyebrow|Caption|Svg|G|Path|Rect|Circle)$/] > [name.name="onPress"]',
+];
+
 const readonly = (names) =>
   Object.fromEntries(names.split(' ').map((name) => [name, 'readonly']));
 
@@ -77,6 +83,20 @@ module.exports = defineConfig([
     // Nothing is logged, so no journal text can reach a log.
     files: ['src/**', 'index.ts'],
     rules: { 'no-console': 'error' },
+  },
+  {
+    files: ['src/**/*.tsx'],
+    ignores: ['src/components/ui/tappable.tsx'],
+    rules: {
+      'no-restricted-syntax': [
+        'error',
+        ...UNGUARDED_TAPS.map((selector) => ({
+          selector,
+          message:
+            'Take taps through Tappable, which holds the double-tap rule.',
+        })),
+      ],
+    },
   },
   {
     files: ['src/domain/**'],

@@ -47,7 +47,7 @@ export function Button({
   variant = 'primary',
   icon,
   disabled,
-  busy,
+  busy = false,
   className,
   ...props
 }: Props): ReactNode {
@@ -56,6 +56,8 @@ export function Button({
   return (
     <Tappable
       role="button"
+      // With no label of its own, Android goes on describing it as "busy".
+      aria-label={label}
       aria-busy={busy}
       disabled={disabled || busy}
       onPress={() => onPress()}

@@ -4,6 +4,7 @@ import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { Button } from './button';
+import { TapShield } from './double-tap-guard';
 import { Tappable } from './tappable';
 import { Text } from './text';
 
@@ -66,6 +67,7 @@ export function Dialog({
           </View>
         </View>
       </KeyboardAvoidingView>
+      <TapShield />
     </Modal>
   );
 }

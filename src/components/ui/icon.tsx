@@ -17,6 +17,7 @@ type ButtonProps = {
   label: string;
   onPress: () => void;
   disabled?: boolean;
+  repeatable?: boolean;
 };
 
 export function IconButton({ name, label, ...props }: ButtonProps): ReactNode {

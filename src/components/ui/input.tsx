@@ -3,6 +3,7 @@ import { TextInput, type TextInputProps } from 'react-native';
 import { tv } from 'tailwind-variants';
 
 import { colors } from './colors';
+import { useAcceptTap } from './double-tap-guard';
 
 const input = tv({
   base: 'rounded-xl border border-line bg-input px-3 py-2.5 font-body text-base text-cream outline-none focus:border-happened',
@@ -29,6 +30,7 @@ export function Input({
   invalid,
   ...props
 }: InputProps): ReactNode {
+  const acceptTap = useAcceptTap();
   return (
     <TextInput
       aria-label={label}
@@ -38,6 +40,8 @@ export function Input({
       keyboardAppearance="dark"
       placeholderTextColor={colors.muted}
       cursorColor={colors.happened}
+      // The keyboard that this tap raises carries the footer up past the finger.
+      onPress={(event) => acceptTap(event, true)}
       className={input({ size, invalid })}
       {...props}
     />

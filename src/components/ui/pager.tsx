@@ -26,6 +26,7 @@ export function Pager({ title, unit, onStep, ...can }: Props): ReactNode {
   return (
     <View className="flex-row items-center">
       <IconButton
+        repeatable
         name="chevron-left"
         label={`Previous ${unit}`}
         disabled={!can.hasPrevious}
@@ -33,6 +34,7 @@ export function Pager({ title, unit, onStep, ...can }: Props): ReactNode {
       />
       <Heading className="flex-1 text-center">{title}</Heading>
       <IconButton
+        repeatable
         name="chevron-right"
         label={`Next ${unit}`}
         disabled={!can.hasNext}
