@@ -1,3 +1,4 @@
+export { AreasSetting } from './components/areas-setting';
 export { DifficultySetting } from './components/difficulty-setting';
 export { ReminderField } from './components/reminder-field';
 export { DISCLAIMER } from './disclaimer';

@@ -6,6 +6,7 @@ import { Screen, TabTitle } from '@/components/screen';
 import { Heading, Note, SettingRow, SwitchRow } from '@/components/ui';
 import { useActions, useAppState } from '@/store/hooks';
 
+import { AreasSetting } from '../components/areas-setting';
 import { DataRows } from '../components/data-rows';
 import { DifficultySetting } from '../components/difficulty-setting';
 import { ReminderField } from '../components/reminder-field';
@@ -19,6 +20,7 @@ export function SettingsScreen(): ReactNode {
     <Screen>
       <TabTitle>Settings</TabTitle>
       <DifficultySetting />
+      <AreasSetting />
       <View>
         <ReminderField />
         <SwitchRow
