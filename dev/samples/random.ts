@@ -3,6 +3,8 @@ export type Random = {
   chance(probability: number): boolean;
   between(low: number, high: number): number;
   pick<Item>(items: readonly Item[]): Item;
+  /** Like `pick`, but goes through the whole of this array before it repeats. */
+  deal<Item>(items: readonly Item[]): Item;
 };
 
 /** The Park–Miller generator: the same seed gives the same journal everywhere. */
@@ -12,10 +14,16 @@ export function seededRandom(seed: number): Random {
   const next = (): number => (state = (state * 48_271) % MODULUS) / MODULUS;
   const between = (low: number, high: number): number =>
     low + Math.floor(next() * (high - low + 1));
+  const undealt = new WeakMap<readonly unknown[], number[]>();
   return {
     next,
     between,
     chance: (probability) => next() < probability,
     pick: (items) => items[between(0, items.length - 1)]!,
+    deal(items) {
+      if (!undealt.get(items)?.length) undealt.set(items, [...items.keys()]);
+      const left = undealt.get(items)!;
+      return items[left.splice(between(0, left.length - 1), 1)[0]!]!;
+    },
   };
 }

@@ -1,7 +1,7 @@
 import { logAttempt } from '@/domain/attempts/attempts';
 import { checkIn } from '@/domain/attempts/check-ins';
 import { goIn } from '@/domain/attempts/predictions';
-import { type LocalDate, shiftDays } from '@/domain/calendar/dates';
+import { type LocalDate, localDate, shiftDays } from '@/domain/calendar/dates';
 import { EMPTY_JOURNAL } from '@/domain/journal/empty-journal';
 import { saveEntry } from '@/domain/journal/entries';
 import { type AttemptForm } from '@/domain/journal/forms';
@@ -11,98 +11,96 @@ import {
   withDevice,
   withSettings,
 } from '@/domain/journal/journal';
-import {
-  MOODS,
-  type Outcome,
-  type Quest,
-  type QuestFacts,
-  type Verdict,
-} from '@/domain/journal/model';
-import {
-  factsOf,
-  findQuest,
-  JOURNEYS,
-  questsFrom,
-} from '@/domain/quests/catalog';
+import { type Quest, type QuestFacts } from '@/domain/journal/model';
+import { factsOf, JOURNEYS, questsFrom } from '@/domain/quests/catalog';
 import { saveQuest } from '@/domain/quests/custom-quests';
 import { rehearse } from '@/domain/quests/rehearsals';
 import { skipQuest } from '@/domain/quests/suggestions';
 
 import { newId } from '../stand-ins/new-id';
 import { type Random, seededRandom } from './random';
-import { HAPPENINGS, LOOKS_BACK, NOTES, OWN_QUEST } from './words';
+import { sampleCheckIn, sampleEntry, sampleForm } from './sample-forms';
+import { STORIES } from './stories';
+import { ANNOYING, FIRST_ENTRY, OWN_QUEST } from './words';
 
-const FREE = questsFrom('free');
-const FAVOURITE = FREE.find((quest) => quest.id === 'ask-for-the-other-table')!;
-const OUTCOME_ODDS: Outcome[] = [
-  'yes',
-  'yes',
-  'yes',
-  'yes',
-  'yes',
-  'no',
-  'no',
-  'no',
-  'mixed',
-  'didnt_happen',
-];
-const VERDICT_ODDS: (Verdict | null)[] = [
-  'no',
-  'no',
-  'no',
-  'no',
-  'partly',
-  'yes',
-  null,
-];
+const QUESTS = questsFrom('free').filter(({ id }) => id in STORIES);
+const SKIPPED = questsFrom('free').filter(
+  (quest) => quest.difficulty <= 3 && !QUESTS.includes(quest)
+);
+const questCalled = (id: string): Quest =>
+  QUESTS.find((quest) => quest.id === id)!;
+const FAVOURITE = questCalled('ask-for-the-other-table');
+const FIRST_STEPS = JOURNEYS[0]!.questIds.slice(0, 2).map(questCalled);
 
-/** `progress` runs from 0 to 1 through the journal, and the fear falls with it. */
+const BY_DIFFICULTY = [1, 2, 3, 4].map((difficulty) =>
+  QUESTS.filter(
+    (quest) => quest.difficulty === difficulty && quest !== FAVOURITE
+  )
+);
+
+/** Harder as the journal goes on, and not one of those just tried. */
+function pickQuest(random: Random, progress: number, recent: Quest[]): Quest {
+  const level = Math.floor(0.1 + 2.2 * progress + 1.4 * random.next());
+  const quest = random.deal(BY_DIFFICULTY[level]!);
+  return recent.includes(quest) ? pickQuest(random, progress, recent) : quest;
+}
+
+/** One more attempt, as it would be at `progress`, from 0 to 1, through a journal. */
 export function sampleAttempt(
   random: Random,
   progress: number,
-  quest: Quest = random.pick(FREE)
+  date: LocalDate = localDate(new Date())
 ): { facts: QuestFacts; form: AttemptForm } {
-  const fearLevel = Math.round(8 - 4 * progress) + random.between(-1, 2);
-  const outcome = random.pick(OUTCOME_ODDS);
-  const form = {
-    fearText: random.pick(quest.commonFears),
-    fearLevel,
-    outcome,
-    fearCameTrue: random.pick(VERDICT_ODDS),
-    actualDiscomfort: Math.max(
-      0,
-      Math.min(10, fearLevel - random.between(-1, 5))
-    ),
-    actualText: random.pick(HAPPENINGS[outcome]),
-    note: random.chance(0.2) ? random.pick(NOTES) : '',
-    date: null,
-  };
-  return { facts: factsOf(quest), form };
+  const quest = pickQuest(random, progress, []);
+  const occasion = { quest, date, progress, isBadDay: false, mayBackOut: true };
+  return { facts: factsOf(quest), form: sampleForm(random, occasion) };
 }
 
-function withOddsAndEnds(
+type Step = { random: Random; quest: Quest; form: AttemptForm; day: LocalDate };
+
+const momentAt = (random: Random, day: LocalDate, hour: number): Moment => ({
+  at: `${day}T${hour}:${random.between(10, 59)}:00.000Z`,
+  today: day,
+  newId: () => newId(random.next),
+});
+
+function begin(random: Random, day: LocalDate): Journal {
+  const moment = momentAt(random, day, 10);
+  const onboarded = withDevice(
+    withSettings(EMPTY_JOURNAL, { onboarded: true }),
+    { toldOfLockScreen: true }
+  );
+  return saveEntry(
+    saveQuest(onboarded, { id: moment.newId(), form: OWN_QUEST }, moment.at),
+    { form: { body: FIRST_ENTRY, mood: 2 } },
+    moment
+  );
+}
+
+/** Now and then, a skip or a rehearsal in the morning, or an entry afterwards. */
+function withExtras(
   journal: Journal,
-  moment: Moment,
-  random: Random
+  { random, quest, form, day }: Step
 ): Journal {
-  const { id: questId, opener } = random.pick(FREE);
   switch (random.between(1, 10)) {
-    case 1:
-      return skipQuest(journal, questId, moment);
+    case 1: {
+      const { id } = random.pick(SKIPPED);
+      return skipQuest(journal, id, momentAt(random, day, 10));
+    }
     case 2:
       return rehearse(
         journal,
         {
-          questId,
-          form: { script: opener ?? '', checklist: ['firstSentence'] },
+          questId: quest.id,
+          form: { script: quest.opener ?? '', checklist: ['firstSentence'] },
         },
-        moment
+        momentAt(random, day, 10)
       );
     case 3:
       return saveEntry(
         journal,
-        { form: { body: random.pick(NOTES), mood: random.pick(MOODS) } },
-        moment
+        { form: sampleEntry(random, form) },
+        momentAt(random, day, 15)
       );
     default:
       return journal;
@@ -110,7 +108,7 @@ function withOddsAndEnds(
 }
 
 type Options = {
-  /** The number of attempts. Up to 63 lie within three weeks. */
+  /** The number of attempts. Up to 30 span three weeks, and 60 to 126 span six. */
   size: number;
   seed: number;
   today: LocalDate;
@@ -119,53 +117,40 @@ type Options = {
 /** A made-up journal that ends yesterday, built by the app's own rules. */
 export function sampleJournal({ size, seed, today }: Options): Journal {
   const random = seededRandom(seed);
-  const span = Math.max(21, Math.round(size / 3));
-  const days = Array.from({ length: span }, (_, i) =>
-    shiftDays(today, i - span)
-  ).filter((_, i) => i === span - 1 || random.chance(0.7));
-  const momentOn = (day: LocalDate): Moment => ({
-    at: `${day}T${random.between(10, 15)}:${random.between(10, 59)}:00.000Z`,
-    today: day,
-    newId: () => newId(random.next),
-  });
+  const span = Math.round(Math.max(21, Math.min(42, size * 0.7), size / 3));
+  const days = Array.from({ length: span }, (_, i) => ({
+    date: shiftDays(today, i - span),
+    isBadDay: random.chance(0.14),
+  })).filter((_, i) => i === 0 || i === span - 1 || random.chance(0.75));
 
-  let journal = withDevice(withSettings(EMPTY_JOURNAL, { onboarded: true }), {
-    toldOfLockScreen: true,
-  });
-  let moment = momentOn(days[0]!);
-  journal = saveQuest(
-    journal,
-    { id: moment.newId(), form: OWN_QUEST },
-    moment.at
-  );
-
+  let journal = begin(random, days[0]!.date);
+  let recent: Quest[] = [];
   for (let i = 0; i < size; i++) {
     const progress = size === 1 ? 1 : i / (size - 1);
-    const day = days[Math.round(progress * (days.length - 1))]!;
-    const step =
-      i < 2 ? findQuest(journal, JOURNEYS[0]!.questIds[i]!) : undefined;
-    const quest = step ?? (i % 5 === 2 ? FAVOURITE : undefined);
-    moment = momentOn(day);
+    const position = progress * (days.length - 0.5);
+    const day = days[Math.floor(position)]!;
+    const quest =
+      FIRST_STEPS[i] ??
+      (i % 8 === 2 ? FAVOURITE : pickQuest(random, progress, recent));
+    recent = [quest, ...recent.slice(0, 3)];
+
+    const mayBackOut = i >= FIRST_STEPS.length && i < size - 1;
+    const form = sampleForm(random, { ...day, quest, progress, mayBackOut });
+    const hour = 11 + Math.floor(4 * (position % 1));
+    const moment = momentAt(random, day.date, hour);
     const id = moment.newId();
-    journal = logAttempt(
-      journal,
-      { id, ...sampleAttempt(random, progress, quest) },
-      moment
-    );
-    journal = withOddsAndEnds(journal, moment, random);
+    journal = logAttempt(journal, { id, facts: factsOf(quest), form }, moment);
+    journal = withExtras(journal, { random, quest, form, day: day.date });
     if (day !== days.at(-1) && random.chance(0.8)) {
-      const form = {
-        rating: random.between(0, 3),
-        text: random.pick(LOOKS_BACK),
-      };
       journal = checkIn(
         journal,
-        { attemptId: id, form },
-        momentOn(shiftDays(day, 1))
+        { attemptId: id, form: sampleCheckIn(random, form) },
+        momentAt(random, shiftDays(day.date, 1), 10)
       );
     }
   }
 
-  const fear = { fearText: FAVOURITE.commonFears[0]!, fearLevel: 4 };
-  return goIn(journal, { quest: FAVOURITE, fear }, moment);
+  const fear = { fearText: ANNOYING.text, fearLevel: 4 };
+  const lastMoment = momentAt(random, days.at(-1)!.date, 15);
+  return goIn(journal, { quest: FAVOURITE, fear }, lastMoment);
 }
