@@ -54,7 +54,10 @@ export const deviceSchema = z.object({
   firstHintDismissed: flag,
   /** The quest of the latest ask of the person's own. */
   lastAskId: orNull(field.id),
+  /** The day the share sheet last opened. Neither system tells whether the file was then kept. */
   lastExportOn: orNull(field.date),
+  /** The day a backup was last written to a folder. */
+  lastSavedOn: orNull(field.date),
   liveUntil: orNull(field.instant),
   toldOfLockScreen: flag,
   /** When all data was last deleted. Watch attempts tapped before then are dropped. */
