@@ -6,6 +6,7 @@ import { preventAutoHideAsync } from 'expo-splash-screen';
 import { type ReactNode, useEffect, useState } from 'react';
 import { KeyboardProvider } from 'react-native-keyboard-controller';
 
+import { DoubleTapGuard } from '@/components/ui';
 import { type Services } from '@/services/services';
 import { createAppStore } from '@/store/app-store';
 import { StoreContext } from '@/store/hooks';
@@ -24,7 +25,9 @@ export function start(services: Services): void {
     return (
       <StoreContext value={store}>
         <KeyboardProvider>
-          <ExpoRoot context={routeFiles} />
+          <DoubleTapGuard>
+            <ExpoRoot context={routeFiles} />
+          </DoubleTapGuard>
         </KeyboardProvider>
       </StoreContext>
     );

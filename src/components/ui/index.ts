@@ -6,6 +6,7 @@ export { Choices, type ChoicesProps, optionsOf } from './choices';
 export { colors } from './colors';
 export { ConfirmButton } from './confirm-button';
 export { Dialog } from './dialog';
+export { DoubleTapGuard } from './double-tap-guard';
 export { EmptyState } from './empty-state';
 export { Field, type FieldProps } from './field';
 export { Glow } from './glow';
