@@ -24,6 +24,7 @@ export const form = (fields = {}) => ({
   actualText: '',
   note: '',
   date: null,
+  answeredOn: null,
   ...fields,
 });
 
@@ -92,7 +93,7 @@ export function testApp({
       app.tick();
       const saved = app.actions.logAttempt(
         factsOf(app.quest(questId)),
-        form(fields)
+        form({ date: app.state.today, ...fields })
       );
       return saved ? app.state.reward.attempt : undefined;
     },
