@@ -29,6 +29,9 @@ export type Core = {
    */
   commitLater(change?: Change): void;
   flush(): void;
+  /** Call before the file picker opens: watch taps taken in from then on outlive the import. */
+  beginImport(): void;
+  journalBeforeImport(): Journal;
   showToast(text: string): void;
   /** Tells of a failure. Returns false, for the action to pass on. */
   showError(text: string): false;
@@ -57,6 +60,7 @@ export function createCore(services: Services): Core {
   }));
 
   let hasUnsavedChanges = false;
+  let beforeImport: Journal | undefined;
 
   function showError(text: string): false {
     state.setState({ toast: { text, isError: true } });
@@ -105,6 +109,10 @@ export function createCore(services: Services): Core {
         hasUnsavedChanges = false;
       });
     },
+    beginImport() {
+      beforeImport = state.getState().journal;
+    },
+    journalBeforeImport: () => beforeImport ?? state.getState().journal,
     showToast: (text) => state.setState({ toast: { text, isError: false } }),
     showError,
   };
