@@ -5,6 +5,8 @@ import palette from './src/components/ui/palette.json';
 
 const APP_ID = 'app.daresay.journal';
 const APP_GROUP = `group.${APP_ID}`;
+// Both stores want a higher one with each upload.
+const BUILD_NUMBER = 1;
 
 const config: ExpoConfig = {
   name: 'Daresay',
@@ -19,11 +21,24 @@ const config: ExpoConfig = {
   experiments: { typedRoutes: true },
   ios: {
     bundleIdentifier: APP_ID,
+    buildNumber: String(BUILD_NUMBER),
     appleTeamId: process.env.APPLE_TEAM_ID,
     entitlements: { 'com.apple.security.application-groups': [APP_GROUP] },
+    config: { usesNonExemptEncryption: false },
+    privacyManifests: {
+      NSPrivacyTracking: false,
+      NSPrivacyAccessedAPITypes: [
+        {
+          // expo-widgets keeps the widget's words in the app group's defaults.
+          NSPrivacyAccessedAPIType: 'NSPrivacyAccessedAPICategoryUserDefaults',
+          NSPrivacyAccessedAPITypeReasons: ['1C8F.1'],
+        },
+      ],
+    },
   },
   android: {
     package: APP_ID,
+    versionCode: BUILD_NUMBER,
     allowBackup: false,
     adaptiveIcon: {
       foregroundImage: './assets/adaptive-foreground.png',
@@ -34,12 +49,17 @@ const config: ExpoConfig = {
   },
   // Ours are JavaScript: NativeWind loads this list with an @expo/config that cannot read TypeScript plugins.
   plugins: [
-    // Mods run from last to first, and this one removes what others add.
+    // Mods run from last to first, so ours can change what the libraries add.
     './plugins/with-no-push',
     './plugins/with-no-android-backup',
     './plugins/with-fewest-permissions',
     './plugins/with-android-shortcuts',
     './plugins/with-app-intents',
+    './plugins/with-watch-app',
+    './plugins/with-widget-placeholder',
+    './plugins/with-widget-privacy-manifest',
+    // iOS 27 stops an app at launch unless it uses the scene life cycle.
+    ['expo-build-properties', { ios: { enableSceneSupport: true } }],
     ['expo-router', { sitemap: false }],
     'expo-font',
     [
@@ -76,7 +96,6 @@ const config: ExpoConfig = {
         ],
       },
     ],
-    '@bacons/apple-targets',
   ],
 };
 

@@ -11,7 +11,7 @@ const UNUSED = [
   'android.permission.READ_EXTERNAL_STORAGE',
   'android.permission.WRITE_EXTERNAL_STORAGE',
   'android.permission.SYSTEM_ALERT_WINDOW',
-  // Firebase Messaging, WorkManager and the install referrer.
+  // Background work, push and the install referrer.
   'android.permission.FOREGROUND_SERVICE',
   'android.permission.WAKE_LOCK',
   'com.google.android.c2dm.permission.RECEIVE',

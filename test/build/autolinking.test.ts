@@ -1,33 +1,21 @@
-import { execFileSync } from 'node:child_process';
 import { readFileSync } from 'node:fs';
 import path from 'node:path';
 
+import { linkedPackages } from '@test/native/autolinking';
 import { requireNativeModule } from 'expo';
 
 import { createDeviceBilling } from '@/services/billing/device-billing';
 
 jest.mock('expo', () => ({ requireNativeModule: jest.fn() }));
 
-const ROOT = path.resolve(__dirname, '../..');
 const SHARED_FUNCTIONS = ['getProducts', 'getPurchases', 'purchase', 'finish'];
 
-function resolveBilling(platform: 'apple' | 'android') {
-  const output = execFileSync(
-    process.execPath,
-    [
-      require.resolve('expo/bin/autolinking'),
-      'resolve',
-      '--platform',
-      platform,
-      '--json',
-    ],
-    { cwd: ROOT, encoding: 'utf8' }
+const linked = (platform: string) =>
+  Object.fromEntries(
+    linkedPackages(platform).map((found) => [found.packageName, found])
   );
-  return JSON.parse(output).modules.find(
-    ({ packageName }: { packageName: string }) =>
-      packageName === 'daresay-billing'
-  );
-}
+const ios = linked('ios');
+const android = linked('android');
 
 /** The names that a module's definition gives to JavaScript. */
 function definitionIn(file: string) {
@@ -55,7 +43,7 @@ function namesThatTheAppUses() {
 
 describe('autolinking finds the billing module', () => {
   it('on iOS', () => {
-    const billing = resolveBilling('apple');
+    const billing = ios['daresay-billing'];
     expect(billing).toMatchObject({
       pods: [{ podName: 'DaresayBilling' }],
       modules: [{ class: 'DaresayBillingModule' }],
@@ -73,7 +61,7 @@ describe('autolinking finds the billing module', () => {
   });
 
   it('on Android', () => {
-    const billing = resolveBilling('android');
+    const billing = android['daresay-billing'];
     expect(billing).toMatchObject({
       projects: [
         {
@@ -91,4 +79,45 @@ describe('autolinking finds the billing module', () => {
       functions: SHARED_FUNCTIONS,
     });
   });
+});
+
+describe('autolinking finds the glance and privacy modules', () => {
+  it('on iOS, where both start with the app', () => {
+    expect(ios).toMatchObject({
+      'daresay-glance': {
+        pods: [{ podName: 'DaresayGlance' }],
+        modules: [{ class: 'DaresayGlanceModule' }],
+        appDelegateSubscribers: ['GlanceLaunchSubscriber'],
+      },
+      'daresay-privacy': {
+        pods: [{ podName: 'DaresayPrivacy' }],
+        appDelegateSubscribers: [
+          'BackupExclusionSubscriber',
+          'SwitcherCoverSubscriber',
+        ],
+      },
+    });
+  });
+
+  it('on Android', () => {
+    expect(android).toMatchObject({
+      'daresay-glance': {
+        projects: [
+          {
+            modules: [{ classifier: 'app.daresay.glance.DaresayGlanceModule' }],
+          },
+        ],
+      },
+      'daresay-privacy': {
+        projects: [{ packages: ['app.daresay.privacy.DaresayPrivacyPackage'] }],
+      },
+    });
+  });
+});
+
+it.each([
+  ['expo-localization', { ios: true, android: true }],
+  ['expo-widgets', { ios: true, android: false }],
+])('links %s only where the app uses it', (name, expected) => {
+  expect({ ios: name in ios, android: name in android }).toEqual(expected);
 });

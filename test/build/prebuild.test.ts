@@ -2,7 +2,7 @@ import fs from 'node:fs';
 import { tmpdir } from 'node:os';
 import path from 'node:path';
 
-import { linkedPackages, ROOT } from '@test/native/autolinking';
+import { ROOT } from '@test/native/autolinking';
 import { XML } from 'expo/config-plugins';
 
 import { runExpo } from './run-expo';
@@ -10,6 +10,7 @@ import { readTargets } from './xcode-project';
 
 const APP_ID = 'app.daresay.journal';
 const APP_GROUP = `group.${APP_ID}`;
+const TEAM = 'ABCDE12345';
 const ANDROID_APP = 'android/app/src/main';
 const ANDROID_GLANCE = 'modules/daresay-glance/android/src/main';
 const INPUTS = [
@@ -52,10 +53,14 @@ beforeAll(() => {
     inCopy('node_modules'),
     'junction'
   );
-  runExpo(['prebuild', '--no-install'], copy);
+  runExpo(['prebuild', '--no-install'], copy, { APPLE_TEAM_ID: TEAM });
 });
 
 afterAll(() => fs.rmSync(copy, { recursive: true, force: true }));
+
+it('reads the config with no Apple team, and warns of nothing', () => {
+  expect(runExpo(['config'], copy, { APPLE_TEAM_ID: undefined })).toBe('');
+});
 
 describe('the Xcode project', () => {
   it('embeds the widget and the watch app in the app', () => {
@@ -75,6 +80,29 @@ describe('the Xcode project', () => {
         },
       },
     });
+  });
+
+  it('signs every target with the team', () => {
+    expect(
+      Object.values(readTargets(copy)).map(
+        ({ buildSettings }) => buildSettings.DEVELOPMENT_TEAM
+      )
+    ).toEqual([TEAM, TEAM, TEAM]);
+  });
+
+  it('leaves it to a scene to start React Native', () => {
+    expect(readPlist('ios/Daresay/Info.plist')).toMatch(
+      /<key>UIApplicationSceneManifest<.*<key>UISceneDelegateClassName<\/key><string>EXExpoAppSceneDelegate</
+    );
+    const appDelegate = read('ios/Daresay/AppDelegate.swift');
+    expect(appDelegate).toContain('ExpoReactNativeFactoryProvider');
+    expect(appDelegate).not.toContain('startReactNative');
+  });
+
+  it('answers the question about encryption', () => {
+    expect(readPlist('ios/Daresay/Info.plist')).toContain(
+      '<key>ITSAppUsesNonExemptEncryption</key><false/>'
+    );
   });
 
   it('compiles the App Intents, and the contracts they use, in the app', () => {
@@ -118,9 +146,43 @@ describe('the Xcode project', () => {
       '<key>NSSupportsLiveActivities</key><true/>'
     );
   });
+
+  it('gives the widget a view for before the first launch', () => {
+    const widget = read('ios/ExpoWidgetsTarget/QuestWidget.swift');
+    expect(widget).toMatch(/entry in\s+EntryOrPlaceholder\(entry: entry\)/);
+    expect(widget).toContain('struct EntryOrPlaceholder: View');
+  });
 });
 
 describe('privacy on iOS', () => {
+  it.each([
+    ['Daresay', 'ios'],
+    ['ExpoWidgetsTarget', 'ios/ExpoWidgetsTarget'],
+  ])('bundles a privacy manifest in %s', (target, groupFolder) => {
+    const files = readTargets(copy)[target].resources.filter(
+      (file) => path.basename(file) === 'PrivacyInfo.xcprivacy'
+    );
+    expect(files).toHaveLength(1);
+
+    const manifest = readPlist(path.join(groupFolder, files[0]));
+    expect(manifest).toContain(
+      'CategoryUserDefaults</string><key>NSPrivacyAccessedAPITypeReasons</key><array><string>1C8F.1<'
+    );
+    expect(manifest).toContain('<key>NSPrivacyTracking</key><false/>');
+    expect(manifest).toContain(
+      '<key>NSPrivacyCollectedDataTypes</key><array/>'
+    );
+  });
+
+  it("bundles the storyboard that the app switcher's cover shows", () => {
+    const [, name] = read(
+      'modules/daresay-privacy/ios/SwitcherCoverSubscriber.swift'
+    ).match(/UIStoryboard\(name: "(\w+)"/);
+    expect(readTargets(copy).Daresay.resources).toContain(
+      `Daresay/${name}.storyboard`
+    );
+  });
+
   it.each(['Daresay', 'ExpoWidgetsTarget'])(
     'entitles %s to the app group, and not to push',
     async (target) => {
@@ -278,42 +340,6 @@ describe('privacy on Android', () => {
     expect(removed).toContain('com.google.android.c2dm.permission.RECEIVE');
     expect(main.permissions).toContainEqual({
       $: { 'android:name': 'android.permission.INTERNET' },
-    });
-  });
-});
-
-describe('autolinking finds the glance and privacy modules', () => {
-  const linked = (platform: string) =>
-    Object.fromEntries(
-      linkedPackages(platform).map((found) => [found.packageName, found])
-    );
-
-  it('on iOS, where both start with the app', () => {
-    expect(linked('ios')).toMatchObject({
-      'daresay-glance': {
-        pods: [{ podName: 'DaresayGlance' }],
-        modules: [{ class: 'DaresayGlanceModule' }],
-        appDelegateSubscribers: ['GlanceLaunchSubscriber'],
-      },
-      'daresay-privacy': {
-        pods: [{ podName: 'DaresayPrivacy' }],
-        appDelegateSubscribers: ['BackupExclusionSubscriber'],
-      },
-    });
-  });
-
-  it('on Android', () => {
-    expect(linked('android')).toMatchObject({
-      'daresay-glance': {
-        projects: [
-          {
-            modules: [{ classifier: 'app.daresay.glance.DaresayGlanceModule' }],
-          },
-        ],
-      },
-      'daresay-privacy': {
-        projects: [{ packages: ['app.daresay.privacy.DaresayPrivacyPackage'] }],
-      },
     });
   });
 });

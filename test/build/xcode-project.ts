@@ -28,6 +28,7 @@ export function readTargets(projectRoot: string) {
       buildSettings,
       phases: target.buildPhases.map(({ comment }: Reference) => comment),
       sources: filesIn('PBXSourcesBuildPhase'),
+      resources: filesIn('PBXResourcesBuildPhase'),
       embeds: filesIn('PBXCopyFilesBuildPhase'),
       folders: follow(target.fileSystemSynchronizedGroups).map(
         (folder) => folder.path
