@@ -7,6 +7,9 @@ import {
 } from './quest-activity-view';
 import { widgetColours } from './widget-colours';
 
+// An activity that iOS has ended is not drawn again, so its title must be gone by then.
+const STALE_BEFORE_END_MS = 10 * 60_000;
+
 /** The live activity on iOS. */
 export function createQuestActivity(): LiveSurface {
   const factory = createLiveActivity('QuestActivity', QuestActivityView);
@@ -16,7 +19,8 @@ export function createQuestActivity(): LiveSurface {
   return {
     async start(quest) {
       const props = { quest, colours: widgetColours };
-      started = factory.start(props, quest.link, new Date(quest.endsAt));
+      const staleDate = new Date(quest.endsAt - STALE_BEFORE_END_MS);
+      started = factory.start(props, quest.link, staleDate);
       return true;
     },
     async end() {

@@ -16,8 +16,8 @@ import { type JSX } from 'react';
 import { type GlanceFace } from './glance-face';
 import { type WidgetColours } from './widget-colours';
 
-/** WidgetKit draws its loading state with no props. */
-export type QuestWidgetProps = { face?: GlanceFace; colours?: WidgetColours };
+/** An entry with no props goes to plugins/widget-placeholder instead. */
+export type QuestWidgetProps = { face: GlanceFace; colours: WidgetColours };
 
 /** Runs as text in the widget extension, so it can use only its parameters and `@expo/ui`. */
 export function QuestWidgetView(
@@ -26,14 +26,6 @@ export function QuestWidgetView(
 ): JSX.Element {
   'widget';
   const { face, colours } = props;
-
-  if (!face || !colours) {
-    return (
-      <VStack modifiers={[containerBackground('clear', 'widget')]}>
-        <Text>Daresay</Text>
-      </VStack>
-    );
-  }
 
   const onLockScreen = environment.widgetFamily === 'accessoryRectangular';
   const isTinted = environment.widgetRenderingMode !== 'fullColor';
