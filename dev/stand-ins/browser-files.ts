@@ -1,6 +1,34 @@
-import { type BackupFiles } from '@/services/backup-files/backup-files';
+import {
+  type BackupFiles,
+  ExportError,
+  type PickedFolder,
+} from '@/services/backup-files/backup-files';
+
+declare const showDirectoryPicker: (options: {
+  mode: 'readwrite';
+}) => Promise<FileSystemDirectoryHandle>;
 
 const urls: string[] = [];
+
+async function pickFolder(): Promise<PickedFolder | null> {
+  const folder = await showDirectoryPicker({ mode: 'readwrite' }).catch(
+    (error: Error) => {
+      if (error.name === 'AbortError') return null;
+      throw new ExportError('pickerNotOpened', error);
+    }
+  );
+  if (!folder) return null;
+  return {
+    async write(name, text) {
+      try {
+        const file = await folder.getFileHandle(name, { create: true });
+        await new Blob([text]).stream().pipeTo(await file.createWritable());
+      } catch (error) {
+        throw new ExportError('folderNotWritten', error);
+      }
+    },
+  };
+}
 
 /** The browser's download stands in for the share sheet, and its file input for the picker. */
 export const browserFiles: BackupFiles = {
@@ -14,6 +42,9 @@ export const browserFiles: BackupFiles = {
       download: name,
     }).click();
   },
+
+  // A browser that can pick a folder plays Android, and any other iOS.
+  pickFolder: 'showDirectoryPicker' in globalThis ? pickFolder : undefined,
 
   pick: () =>
     new Promise((resolve) => {

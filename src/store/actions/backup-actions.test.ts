@@ -29,9 +29,21 @@ it('still hands over a journal too large to import, and says so', async () => {
   backup.tables.journalEntries = backup.tables.journalEntries.withRows(rows);
   app.actions.importBackup(backup);
 
-  expect(await app.actions.exportBackup()).toBe(false);
+  expect(await app.actions.exportBackup()).toBe('failed');
   expect(app.files.shared).toHaveLength(2);
   expect(app.state.toast.text).toContain('over the 50 MB');
+});
+
+it('does not blame the disk for a fault of its own', async () => {
+  const app = testApp();
+  jest.spyOn(app.journal.attempts, 'rows').mockImplementationOnce(() => {
+    throw new TypeError('A planted fault');
+  });
+
+  expect(await app.actions.exportBackup()).toBe('failed');
+  expect(app.state.toast.text).toBe(
+    'Something went wrong in Daresay, so no backup was made. Your journal is unchanged.'
+  );
 });
 
 it('writes the documented keys, and nothing of purchases or the device', async () => {

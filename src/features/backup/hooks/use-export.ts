@@ -1,18 +1,22 @@
-import { useState } from 'react';
-
+import {
+  type ExportResult,
+  type ExportTarget,
+} from '@/store/actions/backup-actions';
 import { useActions } from '@/store/hooks';
 
-type Export = { run: () => Promise<void>; isBusy: boolean };
+import { useBusy } from './use-busy';
 
-export function useExport(onFailure?: () => void): Export {
+type Export = { run: () => Promise<ExportResult>; isBusy: boolean };
+
+export function useExport(target: ExportTarget): Export {
   const { exportBackup } = useActions();
-  const [isBusy, setIsBusy] = useState(false);
+  const { isBusy, start, stop } = useBusy();
   return {
     async run() {
-      setIsBusy(true);
-      const made = await exportBackup();
-      setIsBusy(false);
-      if (!made) onFailure?.();
+      await start();
+      const result = await exportBackup(target);
+      stop();
+      return result;
     },
     isBusy,
   };

@@ -1,35 +1,77 @@
 import { type ReactNode, useState } from 'react';
+import { ActivityIndicator } from 'react-native';
 
-import { SettingRow } from '@/components/ui';
+import { colors, type IconName, SettingRow } from '@/components/ui';
 import { formatDate } from '@/domain/calendar/dates';
 import { DeleteAllDialog, useExport, useImport } from '@/features/backup';
-import { useAppState } from '@/store/hooks';
+import { useActions, useAppState } from '@/store/hooks';
+
+type FileRowProps = {
+  icon: IconName;
+  label: string;
+  detail: string | undefined;
+  isBusy: boolean;
+  onPress: () => void;
+};
+
+function FileRow({ isBusy, ...row }: FileRowProps): ReactNode {
+  return (
+    <SettingRow
+      {...row}
+      disabled={isBusy}
+      trailing={
+        isBusy ? (
+          <ActivityIndicator aria-hidden color={colors.cream} />
+        ) : undefined
+      }
+    />
+  );
+}
+
+function ShareRow(): ReactNode {
+  const { run, isBusy } = useExport('sheet');
+  const openedOn = useAppState((state) => state.journal.device.lastExportOn);
+  return (
+    <FileRow
+      icon="upload"
+      label="Export backup"
+      detail={
+        openedOn
+          ? `Share sheet last opened on ${formatDate(openedOn, 'full')}. You have a backup only if you saved or sent the file.`
+          : 'Daresay keeps your journal only on this phone, and in no cloud backup.'
+      }
+      isBusy={isBusy}
+      onPress={run}
+    />
+  );
+}
+
+function FolderRow(): ReactNode {
+  const { run, isBusy } = useExport('folder');
+  return (
+    <FileRow
+      icon="folder"
+      label="Save to a folder"
+      detail="Puts a backup file in a folder that you choose."
+      isBusy={isBusy}
+      onPress={run}
+    />
+  );
+}
 
 export function DataRows(): ReactNode {
-  const exporting = useExport();
-  const lastExportOn = useAppState(
-    (state) => state.journal.device.lastExportOn
-  );
+  const { canSaveToFolder } = useActions();
   const [isDeleting, setIsDeleting] = useState(false);
   const importing = useImport();
   return (
     <>
-      <SettingRow
-        icon="upload"
-        label="Export backup"
-        detail={
-          lastExportOn
-            ? `Backup file last made on ${formatDate(lastExportOn, 'full')}. It is safe only if you saved it off this phone.`
-            : 'Your journal is only on this phone, and in no cloud backup.'
-        }
-        disabled={exporting.isBusy}
-        onPress={exporting.run}
-      />
-      <SettingRow
+      <ShareRow />
+      {canSaveToFolder && <FolderRow />}
+      <FileRow
         icon="download"
         label="Import backup"
-        detail={importing.isBusy ? 'Opening the file…' : undefined}
-        disabled={importing.isBusy}
+        detail={importing.progress}
+        isBusy={importing.isBusy}
         onPress={importing.choose}
       />
       <SettingRow
