@@ -1,3 +1,4 @@
+import { TZDate } from '@date-fns/tz';
 import snapshot from '@test/fixtures/snapshot.json';
 import { lightFormat } from 'date-fns';
 
@@ -14,6 +15,19 @@ describe('widgetTimeline', () => {
     expect(stampedFrom('2027-01-21T12:30', '2027-01-21')).toEqual([
       ['01-21 12:30', true],
       ['01-22 00:00', false],
+    ]);
+  });
+
+  it("turns over at the phone's midnight, whatever the runtime's zone", () => {
+    const now = new TZDate('2027-01-20T20:00Z', 'Asia/Kathmandu');
+    expect(
+      widgetTimeline(snapshot, now).map(({ date, face }) => [
+        date.getTime(),
+        face.stampedToday,
+      ])
+    ).toEqual([
+      [Date.parse('2027-01-20T20:00Z'), true],
+      [Date.parse('2027-01-21T18:15Z'), false],
     ]);
   });
 

@@ -1,25 +1,21 @@
-import { addDays, lightFormat, parseISO, startOfDay } from 'date-fns';
-
+import { localDate, shiftDays, startOfDay } from '@/domain/calendar/dates';
 import { type Snapshot } from '@/domain/glance/snapshot';
 
 import { type GlanceFace, glanceFace } from './glance-face';
 
 export type TimelineEntry = { date: Date; face: GlanceFace };
 
-const midnightAfter = (date: Date): Date => startOfDay(addDays(date, 1));
-
 /** What the iOS widget shows from now on, with the app closed. */
 export function widgetTimeline(snapshot: Snapshot, now: Date): TimelineEntry[] {
+  const today = localDate(now);
   // After travel westwards, the last stamp can lie on a day that has yet to begin.
-  const stampDay = snapshot.lastStampDate
-    ? parseISO(snapshot.lastStampDate)
-    : now;
-  const changes = [now, midnightAfter(now), stampDay, midnightAfter(stampDay)]
-    .map((date) => date.getTime())
-    .filter((time) => time >= now.getTime());
+  const stampDay = snapshot.lastStampDate ?? today;
+  const days = [today, shiftDays(today, 1), stampDay, shiftDays(stampDay, 1)];
 
-  return [...new Set(changes)].map((time) => ({
-    date: new Date(time),
-    face: glanceFace(snapshot, lightFormat(time, 'yyyy-MM-dd')),
-  }));
+  return [...new Set(days)]
+    .filter((day) => day >= today)
+    .map((day) => ({
+      date: day === today ? now : startOfDay(now, day),
+      face: glanceFace(snapshot, day),
+    }));
 }
