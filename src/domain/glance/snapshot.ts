@@ -1,5 +1,5 @@
-import { type Instant } from '../calendar/dates';
-import { type JournalState } from '../journal/journal';
+import { type Instant, type LocalDate, shiftDays } from '../calendar/dates';
+import { type Journal, type JournalState } from '../journal/journal';
 import { currentQuest } from '../quests/current-quest';
 
 /** All that leaves the app for the watch, widgets, live activity and shortcuts. */
@@ -12,11 +12,23 @@ export type Snapshot = {
   liveUntil: string | null;
 };
 
+/** Travel west can leave a stamp a day ahead. One further on came from a wrong clock. */
+function lastStampDate({ journal, today }: JournalState): LocalDate | null {
+  const tomorrow = shiftDays(today, 1);
+  const stamp =
+    journal.stamps.get(today) ??
+    journal.stamps.findLast(({ date }) => date <= tomorrow);
+  return stamp?.date ?? null;
+}
+
+/** A quest set current by a clock that ran ahead would otherwise be live until it caught up. */
+const isLive = ({ settings, device }: Journal, at: Instant): boolean =>
+  (settings.currentQuestSetAt ?? '') <= at && at < (device.liveUntil ?? '');
+
 /** What glance surfaces may know. None of it is the person's own words. */
 export function takeSnapshot(state: JournalState, at: Instant): Snapshot {
   const { stamps, device } = state.journal;
   const quest = currentQuest(state);
-  const isLive = quest && (device.liveUntil ?? '') > at;
   return {
     quest: quest
       ? {
@@ -26,8 +38,7 @@ export function takeSnapshot(state: JournalState, at: Instant): Snapshot {
         }
       : null,
     stampCount: stamps.size,
-    // After travelling west the newest stamp can lie ahead of today's.
-    lastStampDate: (stamps.get(state.today) ?? stamps.last)?.date ?? null,
-    liveUntil: isLive ? device.liveUntil : null,
+    lastStampDate: lastStampDate(state),
+    liveUntil: quest && isLive(state.journal, at) ? device.liveUntil : null,
   };
 }

@@ -52,3 +52,36 @@ it('publishes on the way out, without waiting for a timer', async () => {
   await jest.advanceTimersByTimeAsync(0);
   expect(app.world.snapshot.quest.id).toBe(QUEST.resilience1);
 });
+
+it('follows today once a clock that stood in 2037 is corrected', async () => {
+  const app = await withCurrentQuest();
+  app.visit('2037-01-22T12:00Z');
+  app.log(QUEST.resilience1);
+  app.actions.setCurrent(QUEST.professional3);
+  await settle();
+  expect(app.world.snapshot.liveUntil).toMatch(/^2037/);
+
+  app.visit('2027-01-23T12:00Z');
+  await settle();
+  expect(app.world.snapshot).toMatchObject({
+    quest: { id: QUEST.professional3 },
+    stampCount: 2,
+    lastStampDate: '2027-01-21',
+    liveUntil: null,
+  });
+});
+
+it('keeps a stamp that travel west has put a day ahead', async () => {
+  const app = testApp({
+    at: '2027-02-10T01:00Z',
+    zone: 'Asia/Singapore',
+    effects: true,
+  });
+  app.log();
+  app.visit('2027-02-10T02:00Z', 'America/Los_Angeles');
+  await settle();
+  expect([app.state.today, app.world.snapshot.lastStampDate]).toEqual([
+    '2027-02-09',
+    '2027-02-10',
+  ]);
+});
