@@ -1,4 +1,3 @@
-import { type Href, router } from 'expo-router';
 import { type ReactNode } from 'react';
 
 export function Section({
@@ -57,8 +56,4 @@ export function Tick({ label, on, onChange }: TickProps): ReactNode {
       {label}
     </label>
   );
-}
-
-export function openLink(link: string): void {
-  router.navigate(link.replace('daresay://', '/') as Href);
 }

@@ -6,9 +6,11 @@ import { type Outcome, OUTCOMES } from '@/domain/journal/model';
 import { OUTCOME_LABELS } from '@/domain/words/labels';
 import { type WatchStatus } from '@/services/glance/glance';
 import { glanceFace } from '@/services/glance/glance-face';
+import { openLink } from '@/shell/links';
 
 import { type Phone } from '../stand-ins/phone';
-import { openLink, Pick, Section, Tick } from './controls';
+import { Pick, Section, Tick } from './controls';
+import { useNow } from './use-now';
 
 const WATCH_STATUSES: WatchStatus[] = [
   'ready',
@@ -33,12 +35,13 @@ function OutcomeButtons({
 }
 
 export function GlanceSections({ phone }: { phone: Phone }): ReactNode {
-  const { clock, glance } = phone.services;
+  const { glance } = phone.services;
   const { snapshot, watchSnapshot, watchOutbox, watchStatus, isWatchOffline } =
     useStore(phone.world);
   const [reply, setReply] = useState('');
-  const face = snapshot && glanceFace(snapshot, localDate(clock.now()));
-  const isLive = (snapshot?.liveUntil ?? '') > instant(clock.now());
+  const now = useNow(phone);
+  const face = snapshot && glanceFace(snapshot, localDate(now));
+  const isLive = (snapshot?.liveUntil ?? '') > instant(now);
   const onWatch = watchSnapshot?.quest;
 
   return (

@@ -4,6 +4,7 @@ it('guards every route file but onboarding and recovery, with the tabs first', (
   expect(
     journalRoutes([
       './_layout.tsx',
+      './+native-intent.ts',
       './+not-found.tsx',
       './brand-new/[id]/index.tsx',
       './(tabs)/_layout.tsx',

@@ -1,4 +1,10 @@
-const OUTSIDE_THE_JOURNAL = ['_layout', '+not-found', 'onboarding', 'recovery'];
+const OUTSIDE_THE_JOURNAL = [
+  '_layout',
+  '+native-intent',
+  '+not-found',
+  'onboarding',
+  'recovery',
+];
 
 /** The root stack's names for all other route files, so that a new one is guarded by being there. */
 export function journalRoutes(files: string[]): string[] {

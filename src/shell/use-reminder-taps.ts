@@ -1,16 +1,16 @@
-import { router } from 'expo-router';
 import { useEffect } from 'react';
 
-import { goToToday } from '@/components/screen';
 import { isCheckInNudge } from '@/domain/glance/reminders';
 import { useServices } from '@/store/hooks';
+
+import { openLink } from './links';
 
 export function useReminderTaps(): void {
   const { notifier } = useServices();
   useEffect(
     () =>
       notifier.onTap((id) =>
-        isCheckInNudge(id) ? router.navigate('/check-in') : goToToday()
+        openLink(isCheckInNudge(id) ? 'daresay://check-in' : 'daresay://')
       ),
     [notifier]
   );
