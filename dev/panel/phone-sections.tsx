@@ -4,6 +4,7 @@ import { useStore } from 'zustand';
 
 import { type Preview } from '../preview';
 import { Pick, Section, Tick } from './controls';
+import { useNow } from './use-now';
 
 const OWN_ZONE = "the browser's";
 const ZONES = [
@@ -14,19 +15,17 @@ const ZONES = [
   'Asia/Singapore',
 ];
 const SAMPLES = {
-  'Three weeks': 24,
+  'Six weeks': 60,
   '2,000 attempts': 2_000,
   '20,000 attempts': 20_000,
 };
 
 export function PhoneSections({ preview }: { preview: Preview }): ReactNode {
   const { phone } = preview;
-  const { daysAhead, zone, isDiskFull, pulses } = useStore(phone.world);
-
-  function travel(to: string): void {
-    phone.world.setState({ zone: to === OWN_ZONE ? null : to });
-    phone.setInFront(true);
-  }
+  const { daysAhead, zone, uses12Hours, isDiskFull, pulses } = useStore(
+    phone.world
+  );
+  const now = useNow(phone);
 
   async function load(size: number): Promise<void> {
     phone.world.setState({ isDiskFull: false });
@@ -37,14 +36,21 @@ export function PhoneSections({ preview }: { preview: Preview }): ReactNode {
   return (
     <>
       <Section title="Clock">
-        <p>{format(phone.services.clock.now(), 'yyyy-MM-dd HH:mm')}</p>
+        <p>{format(now, 'yyyy-MM-dd HH:mm')}</p>
         <button onClick={() => phone.passDays(1)}>Move on a day</button>
         <button onClick={() => phone.passDays(-daysAhead)}>Reset</button>
         <Pick
           label="Zone"
           values={ZONES}
           value={zone ?? OWN_ZONE}
-          onChange={travel}
+          onChange={(to) =>
+            phone.changeSettings({ zone: to === OWN_ZONE ? null : to })
+          }
+        />
+        <Tick
+          label="12-hour clock"
+          on={uses12Hours}
+          onChange={(on) => phone.changeSettings({ uses12Hours: on })}
         />
       </Section>
       <Section title="Load a sample in place of the journal">

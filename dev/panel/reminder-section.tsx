@@ -5,20 +5,23 @@ import { useStore } from 'zustand';
 import { type Permission } from '@/services/notifier/notifier';
 
 import { type Phone } from '../stand-ins/phone';
-import { Pick, Section } from './controls';
+import { Pick, Section, Tick } from './controls';
 
 const PERMISSIONS: Permission[] = ['undetermined', 'granted', 'denied'];
 
 export function ReminderSection({ phone }: { phone: Phone }): ReactNode {
-  const { permission, scheduled, systemSettingsOpened } = useStore(phone.world);
-  const reminders = Object.entries(scheduled).sort(([, a], [, b]) =>
-    a.time.localeCompare(b.time)
+  const { clock, notifier } = phone.services;
+  const {
+    permission,
+    scheduled,
+    tray,
+    doesSchedulingFail,
+    systemSettingsOpened,
+  } = useStore(phone.world);
+  const wallClock = useStore(phone.world, clock.wallClock);
+  const reminders = Object.entries({ ...tray, ...scheduled }).sort(
+    ([, a], [, b]) => a.time.localeCompare(b.time)
   );
-
-  function changeInSystemSettings(to: Permission): void {
-    phone.world.setState({ permission: to });
-    phone.setInFront(true);
-  }
 
   return (
     <Section title="Notifications">
@@ -26,9 +29,14 @@ export function ReminderSection({ phone }: { phone: Phone }): ReactNode {
         label="Permission"
         values={PERMISSIONS}
         value={permission}
-        onChange={changeInSystemSettings}
+        onChange={(to) => phone.changeSettings({ permission: to })}
       />
-      <span>{`· ${reminders.length} scheduled`}</span>
+      <Tick
+        label="Scheduling fails"
+        on={doesSchedulingFail}
+        onChange={(on) => phone.world.setState({ doesSchedulingFail: on })}
+      />
+      <span>{`· ${Object.keys(scheduled).length} scheduled`}</span>
       {systemSettingsOpened > 0 && (
         <span>{`· Settings opened ${systemSettingsOpened}×`}</span>
       )}
@@ -36,8 +44,8 @@ export function ReminderSection({ phone }: { phone: Phone }): ReactNode {
         {reminders.map(([id, { time, title }]) => (
           <li key={id}>
             <button
-              onClick={() => phone.services.notifier.tap(id)}
-            >{`${format(time, 'yyyy-MM-dd HH:mm')} · ${title}`}</button>
+              onClick={() => notifier.tap(id)}
+            >{`${id in tray ? 'In the tray' : format(wallClock.at(time), 'yyyy-MM-dd HH:mm')} · ${title}`}</button>
           </li>
         ))}
       </ul>

@@ -1,8 +1,8 @@
-import { TZDate } from '@date-fns/tz';
 import { addDays } from 'date-fns/addDays';
 
 import { type BackupFiles } from '@/services/backup-files/backup-files';
 import { type Clock } from '@/services/clock/clock';
+import { createClock } from '@/services/clock/create-clock';
 import { type Services } from '@/services/services';
 
 import { type StandInBilling, standInBilling } from './billing';
@@ -11,7 +11,7 @@ import { newId } from './new-id';
 import { type StandInNotifier, standInNotifier } from './notifier';
 import { createSignal } from './signal';
 import { standInStorage, type Values } from './storage';
-import { createWorld, type World } from './world';
+import { createWorld, type World, type WorldState } from './world';
 
 export type Phone = {
   world: World;
@@ -21,6 +21,8 @@ export type Phone = {
     notifier: StandInNotifier;
   };
   setInFront: (inFront: boolean) => void;
+  /** Changes the system's settings, then brings the app to the front. */
+  changeSettings(change: Partial<WorldState>): void;
   /** Moves the clock on, then brings the app to the front. */
   passDays(days: number): void;
   /** Removes all that the app stored. The store account keeps its purchases. */
@@ -33,16 +35,18 @@ type Parts = { values: Values; backupFiles: BackupFiles };
 export function createPhone({ values, backupFiles }: Parts): Phone {
   const world = createWorld();
   const front = createSignal<boolean>();
+  const { now, wallClock } = createClock(world.getState);
   const clock: Clock = {
-    wallClock: () => ({ uses12Hours: false, at: (time) => new Date(time) }),
-    now() {
-      const { daysAhead, zone } = world.getState();
-      return addDays(
-        zone ? new TZDate(Date.now(), zone) : new Date(),
-        daysAhead
-      );
-    },
+    wallClock,
+    now: () => addDays(now(), world.getState().daysAhead),
   };
+  const notifier = standInNotifier(world, clock);
+  front.listen((inFront) => inFront && notifier.deliverDue());
+
+  function changeSettings(change: Partial<WorldState>): void {
+    world.setState(change);
+    front.send(true);
+  }
 
   return {
     world,
@@ -55,20 +59,20 @@ export function createPhone({ values, backupFiles }: Parts): Phone {
         pulse: () => world.setState(({ pulses }) => ({ pulses: pulses + 1 })),
       },
       lifecycle: { onChange: front.listen },
-      notifier: standInNotifier(world),
+      notifier,
       storage: standInStorage(values, world),
       newId: () => newId(),
     },
     setInFront: front.send,
-    passDays(days) {
-      world.setState(({ daysAhead }) => ({ daysAhead: daysAhead + days }));
-      front.send(true);
-    },
+    changeSettings,
+    passDays: (days) =>
+      changeSettings({ daysAhead: world.getState().daysAhead + days }),
     uninstall() {
       [...values.keys()].forEach((key) => values.delete(key));
       // Signed out, or the app's own check at start would leave Restore nothing to do.
       world.setState({
         scheduled: {},
+        tray: {},
         permission: 'undetermined',
         snapshot: null,
         inbox: [],

@@ -1,6 +1,6 @@
 import { createStore, type StoreApi } from 'zustand/vanilla';
 
-import { type NotificationText } from '@/domain/glance/reminders';
+import { type NotificationText } from '@/domain/glance/reminder-wordings';
 import { type Snapshot } from '@/domain/glance/snapshot';
 import { type Entitlement, type ProductId } from '@/domain/purchases/products';
 import { type InboxFile, type WatchStatus } from '@/services/glance/glance';
@@ -15,15 +15,20 @@ export const STORE_MODES = [
   'offline',
 ] as const;
 
+type Notifications = Record<string, NotificationText & { time: string }>;
+
 /** All that lies outside the app: the system, the app store and the watch. */
 export type WorldState = {
   daysAhead: number;
   /** Null follows the machine's own zone. */
   zone: string | null;
+  uses12Hours: boolean;
   isDiskFull: boolean;
   pulses: number;
   permission: Permission;
-  scheduled: Record<string, NotificationText & { time: string }>;
+  scheduled: Notifications;
+  tray: Notifications;
+  doesSchedulingFail: boolean;
   systemSettingsOpened: number;
   storeMode: (typeof STORE_MODES)[number];
   /** While false, only Buy or Restore gets an answer. */
@@ -46,10 +51,13 @@ export const createWorld = (): World =>
   createStore<WorldState>(() => ({
     daysAhead: 0,
     zone: null,
+    uses12Hours: false,
     isDiskFull: false,
     pulses: 0,
     permission: 'undetermined',
     scheduled: {},
+    tray: {},
+    doesSchedulingFail: false,
     systemSettingsOpened: 0,
     storeMode: 'succeed',
     isStoreSignedIn: true,

@@ -16,6 +16,8 @@ export type AppState = JournalState & {
   reward: Reward | null;
   toast: Toast | null;
   permission: Permission | null;
+  /** The system refused some of the last change to the reminders. */
+  hasSchedulingFailed: boolean;
   pendingProducts: readonly ProductId[];
   /** What the app store is being asked right now. */
   storeRequest: ProductId | 'restore' | null;
@@ -28,6 +30,7 @@ export const AT_START = {
   reward: null,
   toast: null,
   permission: null,
+  hasSchedulingFailed: false,
   pendingProducts: [],
   storeRequest: null,
 } satisfies Partial<AppState>;

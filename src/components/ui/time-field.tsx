@@ -1,33 +1,101 @@
 import { type ReactNode, useState } from 'react';
 
+import {
+  type ClockTime,
+  clockTime,
+  formatClockTime,
+  hourOf,
+  minuteOf,
+} from '@/domain/calendar/dates';
+
 import { Button } from './button';
-import { Choices, type Option, optionsOf } from './choices';
+import { Choices, type Option } from './choices';
 import { Dialog } from './dialog';
 import { Field } from './field';
 import { SettingRow } from './setting-row';
 
-const twoDigitSteps = (count: number, step: number): Option<string>[] =>
-  optionsOf(
-    Array.from({ length: count }, (_, i) => String(i * step).padStart(2, '0'))
-  );
+const twoDigitSteps = (count: number, step: number): Option<number>[] =>
+  Array.from({ length: count }, (_, i) => ({
+    value: i * step,
+    label: String(i * step).padStart(2, '0'),
+  }));
 
-const PARTS = [
-  { label: 'Hour', options: twoDigitSteps(24, 1) },
-  { label: 'Minute', options: twoDigitSteps(12, 5) },
+const HOURS_OF_24 = twoDigitSteps(24, 1);
+const HOURS_OF_12 = Array.from({ length: 12 }, (_, value) => ({
+  value,
+  label: String(value || 12),
+}));
+const HALVES = [
+  { value: 0, label: 'am' },
+  { value: 12, label: 'pm' },
 ];
+const MINUTES = twoDigitSteps(12, 5);
+
+type ChoicesProps = {
+  value: ClockTime;
+  uses12Hours: boolean;
+  onChange: (value: ClockTime) => void;
+};
+
+function TimeChoices({
+  value,
+  uses12Hours,
+  onChange,
+}: ChoicesProps): ReactNode {
+  const half = uses12Hours && hourOf(value) >= 12 ? 12 : 0;
+  const hour = hourOf(value) - half;
+  const minute = minuteOf(value);
+  return (
+    <>
+      <Field label="Hour">
+        <Choices
+          label="Hour"
+          layout="grid"
+          options={uses12Hours ? HOURS_OF_12 : HOURS_OF_24}
+          value={hour}
+          onChange={(chosen) => onChange(clockTime(half + chosen, minute))}
+        />
+        {uses12Hours && (
+          <Choices
+            label="am or pm"
+            options={HALVES}
+            value={half}
+            onChange={(chosen) => onChange(clockTime(chosen + hour, minute))}
+          />
+        )}
+      </Field>
+      <Field label="Minute">
+        <Choices
+          label="Minute"
+          layout="grid"
+          options={MINUTES}
+          value={minute}
+          onChange={(chosen) => onChange(clockTime(half + hour, chosen))}
+        />
+      </Field>
+    </>
+  );
+}
 
 type Props = {
   label: string;
-  /** HH:mm, or null for off. */
-  value: string | null;
-  onChange: (value: string | null) => void;
+  /** Null for off. */
+  value: ClockTime | null;
+  uses12Hours: boolean;
+  onChange: (value: ClockTime | null) => void;
 };
 
-export function TimeField({ label, value, onChange }: Props): ReactNode {
-  const [parts, setParts] = useState<string[] | null>(null);
+/** A reminder's time. It says "around", since Android may deliver up to an hour late. */
+export function TimeField({
+  label,
+  value,
+  uses12Hours,
+  onChange,
+}: Props): ReactNode {
+  const [chosen, setChosen] = useState<ClockTime | null>(null);
 
-  function finish(time: string | null): void {
-    setParts(null);
+  function finish(time: ClockTime | null): void {
+    setChosen(null);
     onChange(time);
   }
 
@@ -36,18 +104,18 @@ export function TimeField({ label, value, onChange }: Props): ReactNode {
       <SettingRow
         icon="bell"
         label={label}
-        detail={value ?? 'Off'}
-        onPress={() => setParts((value ?? '18:00').split(':'))}
+        detail={value ? `Around ${formatClockTime(value, uses12Hours)}` : 'Off'}
+        onPress={() => setChosen(value ?? '18:00')}
       />
-      {parts && (
+      {chosen !== null && (
         <Dialog
           title={label}
-          onClose={() => setParts(null)}
+          onClose={() => setChosen(null)}
           action={
             <>
               <Button
-                label={`Set for ${parts.join(':')}`}
-                onPress={() => finish(parts.join(':'))}
+                label={`Set for ${formatClockTime(chosen, uses12Hours)}`}
+                onPress={() => finish(chosen)}
               />
               {value !== null && (
                 <Button
@@ -59,18 +127,11 @@ export function TimeField({ label, value, onChange }: Props): ReactNode {
             </>
           }
         >
-          {PARTS.map((part, index) => (
-            <Field key={part.label} label={part.label}>
-              <Choices
-                {...part}
-                layout="grid"
-                value={parts[index] ?? null}
-                onChange={(chosen) =>
-                  setParts(parts.map((old, i) => (i === index ? chosen : old)))
-                }
-              />
-            </Field>
-          ))}
+          <TimeChoices
+            value={chosen}
+            uses12Hours={uses12Hours}
+            onChange={setChosen}
+          />
         </Dialog>
       )}
     </>

@@ -39,6 +39,10 @@ jest.mock('expo-notifications', () => ({
     { identifier: 'monday' },
     { identifier: 'tuesday' },
   ],
+  getPresentedNotificationsAsync: async () => [
+    { request: { identifier: 'sunday' } },
+  ],
+  dismissNotificationAsync: jest.fn(),
   getLastNotificationResponse: () => mockPhone.lastTap,
   clearLastNotificationResponse: () => (mockPhone.lastTap = null),
   addNotificationResponseReceivedListener(listener: () => void) {
@@ -132,6 +136,16 @@ describe('a reminder', () => {
       trigger: { type: 'date', date: TIME, channelId: 'reminders' },
     });
     expect(mockPhone.channel).toMatchObject({ id: 'reminders' });
+  });
+
+  it('is found in the tray and dismissed by its id', async () => {
+    const notifier = createDeviceNotifier();
+    expect(await notifier.trayIds()).toEqual(['sunday']);
+
+    await notifier.dismiss('sunday');
+    expect(Notifications.dismissNotificationAsync).toHaveBeenCalledWith(
+      'sunday'
+    );
   });
 
   it('is listed and cancelled by its id', async () => {

@@ -2,8 +2,10 @@ import {
   addNotificationResponseReceivedListener,
   cancelScheduledNotificationAsync,
   clearLastNotificationResponse,
+  dismissNotificationAsync,
   getAllScheduledNotificationsAsync,
   getLastNotificationResponse,
+  getPresentedNotificationsAsync,
   type NotificationResponse,
   SchedulableTriggerInputTypes,
   scheduleNotificationAsync,
@@ -52,6 +54,13 @@ export function createDeviceNotifier(): Notifier {
       const requests = await getAllScheduledNotificationsAsync();
       return requests.map(({ identifier }) => identifier);
     },
+
+    async trayIds() {
+      const notifications = await getPresentedNotificationsAsync();
+      return notifications.map(({ request }) => request.identifier);
+    },
+
+    dismiss: (id) => dismissNotificationAsync(id),
 
     onTap(listener) {
       // The tap that launched the app can come as the last response, as an event, or as both.

@@ -1,4 +1,4 @@
-import { type NotificationText } from '@/domain/glance/reminders';
+import { type NotificationText } from '@/domain/glance/reminder-wordings';
 
 export type Permission = 'granted' | 'denied' | 'undetermined';
 
@@ -10,6 +10,9 @@ export interface Notifier {
   schedule(id: string, time: Date, text: NotificationText): Promise<void>;
   cancel(id: string): Promise<void>;
   scheduledIds(): Promise<string[]>;
+  /** All of the app's notifications that are showing, reminders or not. */
+  trayIds(): Promise<string[]>;
+  dismiss(id: string): Promise<void>;
   /** Tells, once, the id of each tapped notification, also the one that launched the app. */
   onTap(listener: (id: string) => void): () => void;
   openSystemSettings(): void;

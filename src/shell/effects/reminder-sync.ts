@@ -1,24 +1,28 @@
-import { planReminders } from '@/domain/glance/reminders';
+import { planReminders, staleReminders } from '@/domain/glance/reminders';
 import { type AppStore } from '@/store/app-store';
 import { oneAtATime } from '@/store/one-at-a-time';
 
-/** Makes what the system has scheduled match the plan. */
-export function reminderSync(store: AppStore): () => Promise<void> {
-  const { notifier, clock } = store.services;
+/** Makes what the system has scheduled, and what it shows, match the journal. */
+export function reminderSync({
+  services,
+  state,
+}: AppStore): () => Promise<void> {
+  const { notifier, clock } = services;
   // Empty at start, so each launch schedules anew for the zone that it finds.
   const scheduledFor = new Map<string, number>();
 
-  return oneAtATime(async () => {
+  /** Tells whether the system took every change. */
+  async function reschedule(): Promise<boolean> {
     const permission = await notifier.getPermission();
-    store.state.setState({ permission });
+    state.setState({ permission });
     const existing = await notifier.scheduledIds();
 
-    const { journal, status } = store.state.getState();
-    if (status !== 'open') return;
+    const { journal, status } = state.getState();
+    if (status !== 'open') return true;
     const plan =
       permission === 'granted' ? planReminders(journal, clock.now()) : [];
 
-    await Promise.allSettled([
+    const results = await Promise.allSettled([
       ...existing
         .filter((id) => !plan.some((reminder) => reminder.id === id))
         .map((id) => notifier.cancel(id)),
@@ -32,5 +36,20 @@ export function reminderSync(store: AppStore): () => Promise<void> {
           scheduledFor.set(id, time.getTime());
         }),
     ]);
+    return results.every((result) => result.status === 'fulfilled');
+  }
+
+  async function dismissStale(): Promise<void> {
+    const trayIds = await notifier.trayIds();
+    const { journal, today } = state.getState();
+    await Promise.all(
+      staleReminders(journal, today, trayIds).map((id) => notifier.dismiss(id))
+    );
+  }
+
+  return oneAtATime(async () => {
+    const isScheduled = await reschedule().catch(() => false);
+    state.setState({ hasSchedulingFailed: !isScheduled });
+    await dismissStale();
   });
 }

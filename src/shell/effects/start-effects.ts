@@ -53,15 +53,20 @@ export function startEffects(store: AppStore): () => void {
     // Timers stop in the background, so what is waiting runs on the way out.
     services.lifecycle.onChange((inFront) => (inFront ? arrive() : catchUp())),
     state.subscribe((now, before) => {
+      // The same snapshot now shows differently: Android's ongoing notification
+      // waits for permission, and the iOS widget's midnight moves with the zone.
+      const hasPhoneChanged =
+        now.permission !== before.permission ||
+        now.wallClock !== before.wallClock;
+      if (hasPhoneChanged) snapshot.forget();
       if (
+        hasPhoneChanged ||
         now.journal !== before.journal ||
         now.packs !== before.packs ||
-        now.permission !== before.permission
+        (before.hasSchedulingFailed && !now.hasSchedulingFailed)
       ) {
         catchUpSoon();
       }
-      // Android shows its ongoing notification only once it is allowed to.
-      if (now.permission !== before.permission) snapshot.forget();
     }),
   ];
   arrive();

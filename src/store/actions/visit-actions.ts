@@ -1,12 +1,14 @@
 import { type Core } from '../core';
 
 export type VisitActions = {
-  /** Turns the day over if the date has changed. */
+  /** Takes up any change of date, zone or 12-hour setting. */
   followClock(): void;
   /** The app has come to the front. */
   beginVisit(): void;
   /** Stores what is only noted so far, and mends a copy that is behind or damaged. */
   flush(): void;
+  /** Has the reminders scheduled again after a failure. */
+  retryScheduling(): void;
   showToast(text: string): void;
   showError(text: string): void;
   dismissToast(): void;
@@ -19,6 +21,8 @@ export function visitActions(core: Core): VisitActions {
     if (core.moment().today !== state.getState().today) {
       state.setState({ justLoggedIds: [] });
     }
+    const wallClock = core.services.clock.wallClock();
+    if (wallClock !== state.getState().wallClock) state.setState({ wallClock });
     core.commitLater();
   }
 
@@ -29,6 +33,7 @@ export function visitActions(core: Core): VisitActions {
       followClock();
     },
     flush: core.flush,
+    retryScheduling: () => state.setState({ hasSchedulingFailed: false }),
     showToast: core.showToast,
     showError: core.showError,
     dismissToast: () => state.setState({ toast: null }),
