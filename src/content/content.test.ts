@@ -24,19 +24,21 @@ const FILLER = new Set(
   someone something tell that the their them they thing to up what when with
   you your`.split(/\s+/)
 );
-// The share of their combined keywords at which two titles look alike.
+// The share of their combined words at which two titles look alike.
 const LOOK_ALIKE = 0.6;
 // Anything shorter, such as "Thank you.", is bound to come up again.
 const MIN_SENTENCE_WORDS = 4;
 
 const words = (text) => text.toLowerCase().match(/[a-z]+(?:'[a-z]+)?/g) ?? [];
+const spaced = (text) => ` ${words(text).join(' ')} `;
 const sentences = (text) => text.split(/(?<=[.?!])\s+/);
 const count = (quests, field, value) =>
   quests.filter((quest) => quest[field] === value).length;
+const ordinary = (quests) => quests.filter((quest) => !quest.lifeEvent);
 const duplicates = (values) =>
   values.filter((value, index) => values.indexOf(value) !== index);
 
-function keywords(title) {
+function titleWords(title) {
   return new Set(
     words(title)
       .filter((word) => !FILLER.has(word))
@@ -50,7 +52,7 @@ function overlap(a, b) {
 }
 
 function lookAlikes(titles) {
-  const keyed = titles.map((title) => ({ title, keys: keywords(title) }));
+  const keyed = titles.map((title) => ({ title, keys: titleWords(title) }));
   return keyed.flatMap((a, index) =>
     keyed
       .slice(index + 1)
@@ -77,6 +79,10 @@ const prose = z
 const line = prose.max(60).regex(/[^.]$/, 'Leave off the full stop');
 const passage = prose.regex(/[.?!]$/, 'Finish the sentence');
 
+const keyword = z
+  .string()
+  .regex(/^[a-z]+([ '-][a-z]+)*$/, 'Use lower-case words');
+
 const questSchema = z.strictObject({
   id: slug,
   title: line,
@@ -94,6 +100,8 @@ const questSchema = z.strictObject({
   stat: z.enum(STATS),
   difficulty: z.literal(DIFFICULTIES),
   smallerQuestId: slug.optional(),
+  lifeEvent: z.literal(true).optional(),
+  keywords: z.array(keyword).min(3).max(8),
 });
 
 const journeySchema = z.strictObject({
@@ -142,6 +150,51 @@ describe.each(sets)('the $name set', ({ quests }) => {
     );
 
     expect(broken.map((quest) => quest.id)).toEqual([]);
+  });
+});
+
+describe('life events', () => {
+  const lifeEvents = allQuests
+    .filter((quest) => quest.lifeEvent)
+    .map((quest) => quest.id);
+  const isLifeEvent = (id) => lifeEvents.includes(id);
+
+  it.each([
+    'end-it-honestly',
+    'hand-in-your-notice',
+    'report-a-serious-concern',
+    'ask-about-marriage',
+    'tell-family-who-you-love',
+  ])('include %s', (id) => {
+    expect(lifeEvents).toContain(id);
+  });
+
+  it('are never a step of a journey', () => {
+    const steps = journeys.flatMap((journey) => journey.questIds);
+
+    expect(steps.filter(isLifeEvent)).toEqual([]);
+  });
+
+  it('are never the smaller version of an ordinary quest', () => {
+    const smaller = ordinary(allQuests).map((quest) => quest.smallerQuestId);
+
+    expect(smaller.filter(isLifeEvent)).toEqual([]);
+  });
+
+  describe.each(CATEGORIES)('in the free %s quests', (category) => {
+    const left = ordinary(free).filter((quest) => quest.category === category);
+
+    it.each(DIFFICULTIES)(
+      'leave one at difficulty %i, and five within a step of it',
+      (difficulty) => {
+        const near = left.filter(
+          (quest) => Math.abs(quest.difficulty - difficulty) <= 1
+        );
+
+        expect(count(left, 'difficulty', difficulty)).toBeGreaterThanOrEqual(1);
+        expect(near.length).toBeGreaterThanOrEqual(5);
+      }
+    );
   });
 });
 
@@ -209,6 +262,17 @@ describe('all 300 quests', () => {
 
     expect(duplicates(titles)).toEqual([]);
     expect(lookAlikes(titles)).toEqual([]);
+  });
+
+  it('have no keyword twice, nor one that the title already has', () => {
+    const wasted = allQuests.flatMap(({ id, title, keywords }) =>
+      [
+        ...duplicates(keywords),
+        ...keywords.filter((each) => spaced(title).includes(spaced(each))),
+      ].map((each) => `${id}: ${each}`)
+    );
+
+    expect(wasted).toEqual([]);
   });
 
   it('repeat no sentence', () => {
