@@ -6,10 +6,9 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { colors, IconButton, Text } from '@/components/ui';
 
-import { Footer } from './footer';
 import { goBack } from './navigation';
+import { SystemBack } from './system-back';
 import { useToast } from './toast';
-import { useSystemBack } from './use-system-back';
 
 /** True for screens that the tab bar keeps clear of the home bar. */
 export const AboveTabBar = createContext(false);
@@ -17,6 +16,7 @@ export const AboveTabBar = createContext(false);
 export type FrameProps = {
   /** The words beside the back arrow. Without them there is no top bar. */
   back?: string;
+  /** A step back within the screen, by the arrow or by the phone's own Back. */
   onBack?: () => void;
   /** A button at the end of the top bar. */
   action?: ReactNode;
@@ -41,12 +41,12 @@ export function Frame({
   const isTab = use(AboveTabBar);
   const homeBar = isTab ? 0 : insets.bottom;
   const toast = useToast();
-  useSystemBack(onBack);
   return (
     <LinearGradient
       colors={[colors.dusk, colors.night]}
       style={{ flex: 1, paddingTop: insets.top, paddingBottom: homeBar }}
     >
+      {onBack && <SystemBack onBack={onBack} />}
       {back !== undefined && (
         <View className="flex-row items-center px-1 pt-2">
           <IconButton
@@ -61,12 +61,18 @@ export function Frame({
         </View>
       )}
       <View className="flex-1">{children}</View>
-      {(footer ?? toast) && (
+      {(footer || toast) && (
         <KeyboardStickyView enabled={!isTab} offset={{ opened: homeBar }}>
-          <Footer onHeight={onFooterHeight}>
+          <View
+            className="gap-2 bg-night px-4 pb-3 pt-2"
+            onLayout={
+              onFooterHeight &&
+              ((event) => onFooterHeight(event.nativeEvent.layout.height))
+            }
+          >
             {toast}
             {footer}
-          </Footer>
+          </View>
         </KeyboardStickyView>
       )}
     </LinearGradient>
