@@ -1,8 +1,19 @@
-import { type ComponentType, type ReactNode, useState } from 'react';
+import {
+  type ComponentType,
+  createContext,
+  memo,
+  type ReactNode,
+  useCallback,
+  useState,
+} from 'react';
+import { Keyboard, View } from 'react-native';
 
 import { Choices, optionsOf } from '@/components/ui';
 
 import { TabTitle } from './tab-title';
+
+/** False within a section that waits behind another. */
+export const IsSectionShown = createContext(true);
 
 type Props = {
   title: string;
@@ -10,24 +21,55 @@ type Props = {
   sections: Record<string, ComponentType<{ header: ReactNode }>>;
 };
 
-export function SectionedScreen({ title, sections }: Props): ReactNode {
-  const names = Object.keys(sections);
-  const [name, setName] = useState(names[0]!);
-  const Section = sections[name]!;
+type SectionProps = Props & { name: string; onOpen: (name: string) => void };
+
+const Section = memo(function Section({
+  title,
+  sections,
+  name,
+  onOpen,
+}: SectionProps): ReactNode {
+  const Content = sections[name]!;
   return (
-    <Section
+    <Content
       header={
         <>
           <TabTitle>{title}</TabTitle>
           <Choices
             kind="tab"
             label={`${title} sections`}
-            options={optionsOf(names)}
+            options={optionsOf(Object.keys(sections))}
             value={name}
-            onChange={setName}
+            onChange={onOpen}
           />
         </>
       }
     />
   );
+});
+
+/** A section is first drawn when it is opened, and then keeps its search, filters and place. */
+export function SectionedScreen(props: Props): ReactNode {
+  const [shown, setShown] = useState(Object.keys(props.sections)[0]!);
+  const [opened, setOpened] = useState([shown]);
+
+  const open = useCallback((name: string) => {
+    Keyboard.dismiss();
+    setShown(name);
+    setOpened((names) => (names.includes(name) ? names : [...names, name]));
+  }, []);
+
+  return opened.map((name) => (
+    // A hidden section keeps its size: a list with none would draw every row.
+    <View
+      key={name}
+      aria-hidden={name !== shown}
+      collapsable={false}
+      className={`absolute inset-0 ${name === shown ? '' : 'pointer-events-none invisible'}`}
+    >
+      <IsSectionShown value={name === shown}>
+        <Section {...props} name={name} onOpen={open} />
+      </IsSectionShown>
+    </View>
+  ));
 }

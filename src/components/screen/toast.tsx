@@ -1,10 +1,12 @@
 import { useIsFocused } from 'expo-router';
-import { type ReactNode } from 'react';
+import { type ReactNode, use } from 'react';
 import { View } from 'react-native';
 
 import { Card, IconButton, Text, useAnnouncement } from '@/components/ui';
 import { type Toast } from '@/store/app-state';
 import { useActions, useAppState } from '@/store/hooks';
+
+import { IsSectionShown } from './sectioned-screen';
 
 function ToastCard({ toast }: { toast: Toast }): ReactNode {
   const { dismissToast } = useActions();
@@ -26,5 +28,6 @@ function ToastCard({ toast }: { toast: Toast }): ReactNode {
 export function useToast(): ReactNode {
   const toast = useAppState((state) => state.toast);
   const isFocused = useIsFocused();
-  return isFocused && toast ? <ToastCard toast={toast} /> : null;
+  const isShown = use(IsSectionShown);
+  return isFocused && isShown && toast ? <ToastCard toast={toast} /> : null;
 }
