@@ -1,10 +1,12 @@
-import { type ReactNode } from 'react';
+import { NavigationContext } from 'expo-router/react-navigation';
+import { type ReactNode, use, useEffect } from 'react';
 import { Modal, ScrollView, View } from 'react-native';
 import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { Button } from './button';
 import { TapShield } from './double-tap-guard';
+import { useOpenSheet } from './open-sheets';
 import { Tappable } from './tappable';
 import { Text } from './text';
 
@@ -17,7 +19,10 @@ type Props = {
   children: ReactNode;
 };
 
-/** A sheet at the foot of the screen, under the thumb. It shows while it is rendered. */
+/**
+ * A sheet at the foot of the screen, under the thumb. It shows while it is rendered,
+ * and is cancelled when its screen is left or a link arrives.
+ */
 export function Dialog({
   title,
   onClose,
@@ -26,6 +31,12 @@ export function Dialog({
   children,
 }: Props): ReactNode {
   const insets = useSafeAreaInsets();
+  const navigation = use(NavigationContext);
+  useEffect(
+    () => navigation?.addListener('blur', onClose),
+    [navigation, onClose]
+  );
+  useOpenSheet(onClose);
   return (
     <Modal
       transparent
