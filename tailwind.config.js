@@ -3,7 +3,7 @@ const colors = require('./src/components/ui/palette.json');
 // Type is in rem and space in px, so that a browser's text size setting does
 // to the preview what a phone's does to the app.
 const type = (size, line) => [`${size / 16}rem`, `${line / 16}rem`];
-const steps = Array.from({ length: 129 }, (_, half) => half / 2);
+const steps = Array.from({ length: 193 }, (_, half) => half / 2);
 
 /** @type {import('tailwindcss').Config} */
 module.exports = {

@@ -12,7 +12,7 @@ const input = tv({
       line: 'min-h-12',
       // Capped, so that the caret still fits above the keyboard of a small phone.
       short: 'max-h-36 min-h-19',
-      long: 'roomy:max-h-72 max-h-48 min-h-36 roomy:min-h-64',
+      long: 'max-h-48 min-h-36 roomy:max-h-72 roomy:min-h-64',
     },
     invalid: { true: 'border-feared focus:border-feared' },
   },
