@@ -25,6 +25,8 @@ function Shield({ state }: Pick<DoubleTaps, 'state'>): ReactNode {
     <View
       aria-hidden
       collapsable={false}
+      // A field that the first tap focused keeps its caret.
+      onPointerDown={(event) => event.preventDefault()}
       style={[
         styles.shield,
         !isShielded && styles.lowered,
