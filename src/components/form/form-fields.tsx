@@ -59,8 +59,10 @@ function useBinding<Values extends FieldValues>({
 export function FormText<Values extends FieldValues>({
   size = 'short',
   placeholder,
+  autoFocus,
   ...bound
-}: Bound<Values> & Pick<InputProps, 'size' | 'placeholder'>): ReactNode {
+}: Bound<Values> &
+  Pick<InputProps, 'size' | 'placeholder' | 'autoFocus'>): ReactNode {
   const { value, onChange, frame } = useBinding(bound);
   return (
     <Field {...frame}>
@@ -68,6 +70,7 @@ export function FormText<Values extends FieldValues>({
         label={bound.label}
         size={size}
         placeholder={placeholder}
+        autoFocus={autoFocus}
         invalid={frame.error !== undefined}
         value={value}
         onChangeText={onChange}
