@@ -6,10 +6,10 @@ import { DISCLAIMER } from '@/features/settings';
 
 export const CARDS: { title: string; body: string; picture: ReactNode }[] = [
   {
-    title: 'Start with one small ask',
+    title: 'Start with one small\u00a0ask',
     body: "Pick a quest that's just within reach. You can rehearse it, make it smaller or skip it.",
     picture: (
-      <Card edge="earned" className="w-60 -rotate-3">
+      <Card edge="earned" className="w-60 -rotate-3 bg-quiet">
         <Eyebrow>You could say</Eyebrow>
         <Text variant="display">“Is there room for one more?”</Text>
       </Card>
@@ -20,11 +20,11 @@ export const CARDS: { title: string; body: string; picture: ReactNode }[] = [
     body: 'Before you try, note what you fear. Afterwards, note what happened. Over time you have evidence of your own.',
     picture: (
       <View className="w-64 gap-2">
-        <Card edge="feared" className="mr-8 -rotate-2">
+        <Card edge="feared" className="mr-8 -rotate-2 bg-quiet">
           <Eyebrow>You feared</Eyebrow>
           <Text variant="strong">{"“They'll all go quiet”"}</Text>
         </Card>
-        <Card edge="happened" className="ml-8 rotate-2">
+        <Card edge="happened" className="ml-8 rotate-2 bg-quiet">
           <Eyebrow>What happened</Eyebrow>
           <Text variant="strong">“They found me a chair”</Text>
         </Card>
@@ -32,7 +32,7 @@ export const CARDS: { title: string; body: string; picture: ReactNode }[] = [
     ),
   },
   {
-    title: 'Every try counts, yes or no',
+    title: 'Every try counts, yes\u00a0or\u00a0no',
     body: 'Each attempt earns XP, and each day you practise earns a stamp. Days off take nothing away.',
     picture: (
       <View className="flex-row items-center gap-2">
@@ -46,8 +46,8 @@ export const CARDS: { title: string; body: string; picture: ReactNode }[] = [
     title: 'Go at your own pace',
     body: DISCLAIMER,
     picture: (
-      <View className="size-28 items-center justify-center rounded-full bg-card">
-        <Icon name="heart" size={48} />
+      <View className="size-28 items-center justify-center rounded-full bg-sun">
+        <Icon name="heart" color="ink" size={48} />
       </View>
     ),
   },

@@ -1,36 +1,69 @@
 import { type ReactNode, useRef, useState } from 'react';
 import { ScrollView, View } from 'react-native';
+import {
+  useSafeAreaFrame,
+  useSafeAreaInsets,
+} from 'react-native-safe-area-context';
 
 import { Screen } from '@/components/screen';
-import { Button, Glow, Text, Title } from '@/components/ui';
+import { Button, Landscape, Text, Title } from '@/components/ui';
 
 import { CARDS } from './cards';
 import { RestoreButton } from './restore-button';
 
-export function Carousel({ onDone }: { onDone: () => void }): ReactNode {
+const LAST_PAGE = CARDS.length - 1;
+const LEAST_SCENE = 240;
+const WORDS_AND_BUTTONS = 300;
+
+type Props = {
+  page: number;
+  /** Called with one more than the last card's page once that card is accepted. */
+  onPage: (page: number) => void;
+};
+
+export function Carousel({ page, onPage }: Props): ReactNode {
   const scroller = useRef<ScrollView>(null);
   const [width, setWidth] = useState(0);
-  const [page, setPage] = useState(0);
-  const isLast = page === CARDS.length - 1;
+  const insets = useSafeAreaInsets();
+  const room = useSafeAreaFrame().height - insets.top - insets.bottom;
+  const scene = Math.max(
+    LEAST_SCENE,
+    Math.min(room * 0.58, room - WORDS_AND_BUTTONS)
+  );
 
-  function next(): void {
-    scroller.current?.scrollTo({ x: (page + 1) * width, animated: false });
-    setPage(page + 1);
+  const scrollTo = (to: number): void =>
+    scroller.current?.scrollTo({ x: to * width, animated: false });
+
+  function turnTo(to: number): void {
+    if (to <= LAST_PAGE) scrollTo(to);
+    onPage(to);
+  }
+
+  function follow(offset: number): void {
+    const nearest = Math.round(offset / width);
+    // iOS lets the cards be pulled past either end.
+    if (CARDS[nearest]) onPage(nearest);
   }
 
   return (
     <Screen
+      onBack={page > 0 ? () => turnTo(page - 1) : undefined}
       footer={
         <View>
           <Button
-            label={isLast ? 'I understand' : 'Next'}
-            onPress={isLast ? onDone : next}
+            label={page === LAST_PAGE ? 'I understand' : 'Next'}
+            onPress={() => turnTo(page + 1)}
           />
           <RestoreButton />
         </View>
       }
     >
-      <Text variant="display" className="pt-3 text-center">
+      <Landscape height={scene} className="absolute inset-x-0 top-0" />
+      <Text
+        variant="display"
+        maxFontSizeMultiplier={1.3}
+        className="absolute inset-x-0 top-4 text-center"
+      >
         Daresay
       </Text>
       <ScrollView
@@ -41,32 +74,27 @@ export function Carousel({ onDone }: { onDone: () => void }): ReactNode {
         showsHorizontalScrollIndicator={false}
         scrollEventThrottle={16}
         onLayout={({ nativeEvent }) => setWidth(nativeEvent.layout.width)}
-        onScroll={({ nativeEvent }) =>
-          setPage(Math.round(nativeEvent.contentOffset.x / width))
-        }
-        className="-mx-4 shrink-0 grow"
+        onContentSizeChange={() => scrollTo(page)}
+        onScroll={({ nativeEvent }) => follow(nativeEvent.contentOffset.x)}
+        className="-mx-4 -mt-2 shrink-0 grow"
       >
         {width > 0 &&
           CARDS.map(({ title, body, picture }, index) => (
             <View
               key={title}
               aria-hidden={index !== page}
-              className="grow justify-center gap-3 px-6"
+              className="gap-2 px-6 roomy:gap-3"
               style={{ width }}
             >
               <View
                 aria-hidden
-                className="min-h-40 items-center justify-center roomy:min-h-64"
+                className="items-center justify-center pb-14 pt-12 roomy:pb-10 roomy:pt-24"
+                style={{ minHeight: scene }}
               >
-                <Glow
-                  color="feared"
-                  strength={0.4}
-                  className="absolute -inset-x-6 inset-y-0 roomy:-inset-y-14"
-                />
                 {picture}
               </View>
               <Title className="text-center">{title}</Title>
-              <Text tone="muted" className="min-h-22 text-center">
+              <Text tone="muted" className="text-center">
                 {body}
               </Text>
             </View>

@@ -3,20 +3,25 @@ import { View } from 'react-native';
 
 import { Screen } from '@/components/screen';
 import { Button, Note, Text, Title } from '@/components/ui';
-import { DifficultySetting, ReminderField } from '@/features/settings';
+import {
+  AreasSetting,
+  DifficultySetting,
+  ReminderField,
+} from '@/features/settings';
 import { useActions } from '@/store/hooks';
 
+import { CARDS } from '../components/cards';
 import { Carousel } from '../components/carousel';
 import { RestoreButton } from '../components/restore-button';
 
 export function OnboardingScreen(): ReactNode {
   const { changeSettings } = useActions();
-  const [hasReadCards, setHasReadCards] = useState(false);
-  if (!hasReadCards) return <Carousel onDone={() => setHasReadCards(true)} />;
+  const [page, setPage] = useState(0);
+  if (page < CARDS.length) return <Carousel page={page} onPage={setPage} />;
   return (
     <Screen
       back="Daresay"
-      onBack={() => setHasReadCards(false)}
+      onBack={() => setPage(page - 1)}
       footer={
         <View>
           <Button
@@ -29,10 +34,11 @@ export function OnboardingScreen(): ReactNode {
     >
       <Title>Where would you like to start?</Title>
       <Text tone="muted">
-        Small is fine, and a reminder is optional. You can change both in
+        Small is fine, and a reminder is optional. You can change all this in
         Settings.
       </Text>
       <DifficultySetting />
+      <AreasSetting />
       <View>
         <ReminderField />
       </View>
