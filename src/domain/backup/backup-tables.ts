@@ -12,9 +12,11 @@ const { receipts, ...shared } = ROW_SCHEMAS;
 export const BACKUP_ROWS: { [Name in TableName]?: z.ZodType<Rows[Name]> } = {
   ...shared,
   quests: shared.quests.extend({
-    id: field.id.refine((id) => !isBundled(id)),
+    id: field.id.refine((id) => !isBundled(id), {
+      params: { fault: 'belongs to a built-in quest' },
+    }),
   }),
-  attempts: shared.attempts.transform(makeAttempt),
+  attempts: shared.attempts.overwrite(makeAttempt),
 };
 
 export const BACKUP_TABLES = Object.keys(BACKUP_ROWS) as TableName[];

@@ -2,7 +2,7 @@ import { z } from 'zod';
 
 import { type Instant } from '../calendar/dates';
 import { field } from '../journal/fields';
-import { buildTables, type Tables } from '../journal/journal';
+import { buildTables, TABLE_NAMES, type Tables } from '../journal/journal';
 import { isRecord } from '../journal/json';
 import { migrate, SCHEMA_VERSION } from '../journal/migrations';
 import { type Rows, type Settings, type TableName } from '../journal/model';
@@ -12,9 +12,14 @@ import { BACKUP_ROWS, BACKUP_TABLES } from './backup-tables';
 import { readJson } from './read-json';
 import { nameRow, Refusal, refuseValue } from './refusal';
 
+const versionSchema = z.object({ schemaVersion: z.int().min(1) });
 const headSchema = z.object({
-  schemaVersion: z.int().min(1),
   exportedAt: field.instant,
+  // Only a note, so a bad one is no reason to refuse a journal.
+  missing: z
+    .partialRecord(z.enum(TABLE_NAMES), z.int().min(1))
+    .optional()
+    .catch(undefined),
 });
 
 export const MAX_BACKUP_BYTES = 50 * 1024 * 1024;
@@ -23,6 +28,8 @@ export type Backup = {
   exportedAt: Instant;
   settings: Settings;
   tables: Tables;
+  /** In a file rescued from a damaged journal: the rows known to be lost. */
+  missing?: Partial<Record<TableName, number>>;
 };
 
 export type BackupReading =
@@ -35,6 +42,22 @@ export const TOO_LARGE: BackupReading = {
   cause: 'It is over the limit of 50 MB.',
 };
 
+function read<Value>(
+  where: string,
+  schema: z.ZodType<Value>,
+  value: unknown
+): Value {
+  const result = schema.safeParse(value);
+  if (!result.success) throw refuseValue(where, schema, value);
+  return result.data;
+}
+
+function refuseRepeat(name: TableName, keys: string[], what: string): Refusal {
+  const seen = new Set<string>();
+  const index = keys.findIndex((key, i) => seen.add(key).size === i);
+  return new Refusal(`${nameRow(name, index)} repeats an earlier ${what}.`);
+}
+
 function readTable<Name extends TableName>(
   file: Record<string, unknown>,
   name: Name,
@@ -45,44 +68,40 @@ function readTable<Name extends TableName>(
   const values = file[name];
   if (!Array.isArray(values)) throw new Refusal(`It has no “${name}” list.`);
 
-  const ids = new Set<string>();
-  const keys = new Set<string>();
+  // One flat function for a row, where walking the schema costs several calls for each field.
+  const compiled = z.compile(schema);
+  const ids: string[] = [];
   const rows = values.map((value: unknown, index) => {
-    const result = schema.safeParse(value);
-    if (!result.success) throw refuseValue(nameRow(name, index), result.error);
-    const row = result.data;
-    const key = empty.keyOf(row);
-    ids.add('id' in row ? row.id : key);
-    keys.add(key);
-    if (ids.size <= index || keys.size <= index) {
-      throw new Refusal(`${nameRow(name, index)} repeats an earlier id.`);
-    }
+    const { data: row } = compiled.safeParse(value);
+    if (!row) throw refuseValue(nameRow(name, index), schema, value);
+    if ('id' in row) ids.push(row.id);
     return row;
   });
-  return empty.withRows(rows);
+  if (new Set(ids).size < ids.length) throw refuseRepeat(name, ids, 'id');
+
+  const table = empty.withRows(rows);
+  if (table.size < rows.length) {
+    throw refuseRepeat(name, rows.map(empty.keyOf), 'one');
+  }
+  return table;
 }
 
+/** Other apps have a `schemaVersion` too, and some of these tables, but not most of them. */
+const isFromDaresay = (file: unknown): file is Record<string, unknown> =>
+  isRecord(file) &&
+  BACKUP_TABLES.filter((name) => name in file).length >
+    BACKUP_TABLES.length / 2;
+
 function readFile(file: unknown): BackupReading {
-  if (!isRecord(file) || !BACKUP_TABLES.some((name) => name in file)) {
-    throw new Refusal("It wasn't made by Daresay.");
-  }
-  if (Number(file.schemaVersion) > SCHEMA_VERSION) return { status: 'newer' };
+  if (!isFromDaresay(file)) throw new Refusal("It wasn't made by Daresay.");
+  const { schemaVersion } = read('The file', versionSchema, file);
+  if (schemaVersion > SCHEMA_VERSION) return { status: 'newer' };
 
-  const head = headSchema.safeParse(file);
-  if (!head.success) throw refuseValue('The file', head.error);
-  const raw = migrate(file, head.data.schemaVersion);
-  const settings = settingsSchema.safeParse(raw.settings);
-  if (!settings.success) throw refuseValue('Settings', settings.error);
-
+  const head = read('The file', headSchema, file);
+  const raw = migrate(file, schemaVersion);
+  const settings = read('Settings', settingsSchema, raw.settings);
   const tables = buildTables((name, empty) => readTable(raw, name, empty));
-  return {
-    status: 'valid',
-    backup: {
-      exportedAt: head.data.exportedAt,
-      settings: settings.data,
-      tables,
-    },
-  };
+  return { status: 'valid', backup: { ...head, settings, tables } };
 }
 
 /** Checks the whole file, and names the first thing wrong with it. */

@@ -4,12 +4,19 @@ import { SCHEMA_VERSION } from '../journal/migrations';
 import { statTotals } from '../rewards/totals';
 import { questXp } from '../rewards/xp';
 import { BACKUP_TABLES } from './backup-tables';
+import { type Backup } from './read-backup';
 
-/** `unreadable` is damaged text from a rescue: no import reads it, but a person can. */
+/** What a file from the recovery screen adds. */
+type Rescue = {
+  /** Damaged text: no import reads it, but a person can. */
+  unreadable?: string[];
+  missing?: Backup['missing'];
+};
+
 export function writeBackup(
   journal: Journal,
   { at, today }: Pick<Moment, 'at' | 'today'>,
-  unreadable?: string[]
+  rescue?: Rescue
 ): string {
   const statusOf = checkInStatusOn(journal, today);
   return JSON.stringify({
@@ -28,6 +35,6 @@ export function writeBackup(
         ...attempt,
       })),
     statTotals: statTotals(journal),
-    unreadable,
+    ...rescue,
   });
 }

@@ -61,8 +61,8 @@ export function backupActions(core: Core): BackupActions {
 
   function makeFile(): { name: string; text: string; today: LocalDate } {
     const { at, today } = core.moment();
-    const { journal, unreadable } = readable(core);
-    const text = writeBackup(journal, { at, today }, unreadable);
+    const { journal, ...rescue } = readable(core);
+    const text = writeBackup(journal, { at, today }, rescue);
     return { name: `daresay-backup-${today}.json`, text, today };
   }
 
@@ -82,9 +82,10 @@ export function backupActions(core: Core): BackupActions {
   async function saveToFolder(): Promise<ExportResult> {
     const folder = await backupFiles.pickFolder?.();
     if (!folder) return 'cancelled';
-    const { name, text } = makeFile();
+    const { name, text, today } = makeFile();
     await folder.write(name, text);
     if (isTooLargeToImport(text)) return fail(TOO_LARGE_TO_IMPORT);
+    core.commitLater((journal) => withDevice(journal, { lastSavedOn: today }));
     core.showToast('Your backup is saved in that folder.');
     return 'saved';
   }
@@ -100,6 +101,7 @@ export function backupActions(core: Core): BackupActions {
       ),
 
     async chooseBackup(beforeCheck) {
+      core.beginImport();
       try {
         const file = await backupFiles.pick();
         if (!file) return null;

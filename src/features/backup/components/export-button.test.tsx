@@ -56,6 +56,7 @@ it('opens the share sheet in one tap, and claims nothing of what came of it', as
   expect(phone.shared[0].name).toBe('daresay-backup-2027-01-21.json');
   expect(JSON.parse(phone.shared[0].text).attempts).toHaveLength(3);
   expect(state().toast).toBeNull();
+  expect(state().journal.device.lastSavedOn).toBeNull();
 });
 
 it.each([
@@ -83,6 +84,7 @@ if (Platform.OS === 'ios') {
     ]);
     expect(JSON.parse(Object.values(saved)[1]).attempts).toHaveLength(3);
     expect(state().toast.text).toBe('Your backup is saved in that folder.');
+    expect(state().journal.device.lastSavedOn).toBe('2027-01-21');
   });
 
   it('says and records nothing when the folder pick is cancelled', async () => {

@@ -48,11 +48,16 @@ function ShareRow(): ReactNode {
 
 function FolderRow(): ReactNode {
   const { run, isBusy } = useExport('folder');
+  const savedOn = useAppState((state) => state.journal.device.lastSavedOn);
   return (
     <FileRow
       icon="folder"
       label="Save to a folder"
-      detail="Puts a backup file in a folder that you choose."
+      detail={
+        savedOn
+          ? `Last saved on ${formatDate(savedOn, 'full')}. Keep a copy off this phone too.`
+          : 'Puts a backup file in a folder that you choose.'
+      }
       isBusy={isBusy}
       onPress={run}
     />
