@@ -5,6 +5,7 @@ it.each([
   ["they'll laugh", 'THEYLL LAUGH'],
   ['small-talk (at the café)', 'SMALL TALK AT THE CAFE'],
   ['Søren, Łódź, Straße', 'SOREN LODZ STRASSE'],
+  ['Sœur, Æsir, STRAẞE', 'SOEUR AESIR STRASSE'],
   ['Ντροπής, ёлка', 'ΝΤΡΟΠΗΣ ЕЛКА'],
   ['שָׁלוֹם', 'שלום'],
   ['がっかり。', 'がっかり'],

@@ -1,22 +1,35 @@
 const APOSTROPHES = /['`´ʼ‘’]/g;
+const BEYOND_ASCII = /[\u0080-\uffff]/;
 // Accents, Hebrew and Arabic vowel points, and the selectors that style an emoji.
 const MARKS =
   /[\u0300-\u036f\u05b0-\u05bd\u05c1\u05c2\u064b-\u065f\ufe0e\ufe0f]/g;
-// Unicode gives these no plain letter to fall back on.
-const STROKED: Record<string, string> = { Ø: 'O', Ł: 'L', Đ: 'D', Ħ: 'H' };
+// Unicode gives these no plain letters to fall back on.
+const SPELT_OUT: Record<string, string> = {
+  Ø: 'O',
+  Ł: 'L',
+  Đ: 'D',
+  Ħ: 'H',
+  Æ: 'AE',
+  Œ: 'OE',
+  ẞ: 'SS',
+};
 const GAPS = /[\s\p{P}\p{Sm}\p{Cf}^]+/gu;
 
-/** Text without case, accents or punctuation: its words, one space apart. */
-export const fold = (text: string): string =>
-  text
-    .replace(APOSTROPHES, '')
+/** Text without case, accents or apostrophes. It holds each of the text's `wordsOf`, and is far cheaper than `fold`. */
+export function foldLetters(text: string): string {
+  const bare = text.replace(APOSTROPHES, '');
+  if (!BEYOND_ASCII.test(bare)) return bare.toUpperCase();
+  return bare
     .normalize('NFKD')
     .toUpperCase()
     .replace(MARKS, '')
-    .replace(/[ØŁĐĦ]/g, (letter) => STROKED[letter]!)
-    .replace(GAPS, ' ')
-    .normalize('NFC')
-    .trim();
+    .replace(/[ØŁĐĦÆŒẞ]/g, (letter) => SPELT_OUT[letter]!)
+    .normalize('NFC');
+}
+
+/** Text without case, accents or punctuation: its words, one space apart. */
+export const fold = (text: string): string =>
+  foldLetters(text).replace(GAPS, ' ').trim();
 
 export const wordsOf = (text: string): string[] =>
   fold(text).split(' ').filter(Boolean);
