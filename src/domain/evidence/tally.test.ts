@@ -1,15 +1,10 @@
 import { QUEST, testApp } from '@test/test-app';
 
-import {
-  ALL_EVIDENCE,
-  evidenceSentence,
-  evidenceTally,
-  meansOf,
-} from './tally';
+import { ALL_EVIDENCE, evidenceTally, meansOf } from './tally';
 
 function summary(app, filter = {}) {
   const tally = evidenceTally(app.journal, { ...ALL_EVIDENCE, ...filter });
-  return [evidenceSentence(tally), meansOf(tally)];
+  return [[tally.answered, tally.partly, tally.cameTrue], meansOf(tally)];
 }
 
 it('counts only what was answered, averages only what has both ratings, and follows filters', () => {
@@ -42,15 +37,12 @@ it('counts only what was answered, averages only what has both ratings, and foll
     outcome: 'mixed',
   });
 
-  expect(summary(app)).toEqual([
-    'What you feared happened 1 of 3 times, and partly 1.',
-    { fear: 5.3, felt: 3.5, gap: 1.8 },
-  ]);
+  expect(summary(app)).toEqual([[3, 1, 1], { fear: 5.3, felt: 3.5, gap: 1.8 }]);
   expect(summary(app, { stat: 'resilience', outcome: 'no' })).toEqual([
-    'What you feared happened 1 of 1 time.',
+    [1, 0, 1],
     { fear: 3, felt: 7, gap: -4 },
   ]);
-  expect(summary(app, { outcome: 'mixed' })).toEqual([null, null]);
+  expect(summary(app, { outcome: 'mixed' })).toEqual([[0, 0, 0], null]);
 });
 
 it('sorts by date, then by when it was logged', () => {

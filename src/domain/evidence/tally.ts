@@ -7,7 +7,6 @@ import {
   STATS,
 } from '../journal/model';
 import { summarise } from '../journal/summarise';
-import { formatNumber, plural } from '../words/labels';
 import { isRated } from './evidence';
 
 export type EvidenceFilter = { stat: Stat | null; outcome: Outcome | null };
@@ -15,6 +14,9 @@ export type EvidenceFilter = { stat: Stat | null; outcome: Outcome | null };
 export const ALL_EVIDENCE: EvidenceFilter = { stat: null, outcome: null };
 
 export type Tally = {
+  attempts: number;
+  /** Attempts that didn't happen. */
+  backOuts: number;
   /** Attempts that answer "Did what you feared happen?" */
   answered: number;
   cameTrue: number;
@@ -25,26 +27,36 @@ export type Tally = {
   feltSum: number;
 };
 
-type Kind = Pick<Attempt, 'stat' | 'outcome'>;
+export const emptyTally = (): Tally => ({
+  attempts: 0,
+  backOuts: 0,
+  answered: 0,
+  cameTrue: 0,
+  partly: 0,
+  rated: 0,
+  fearSum: 0,
+  feltSum: 0,
+});
 
-/** A tally of attempts that share a stat and an outcome. Any filter is a sum of these. */
-type Cell = Kind & Tally;
-
-function cellOf(attempt: Attempt): Cell {
-  const rated = isRated(attempt);
-  return {
-    stat: attempt.stat,
-    outcome: attempt.outcome,
-    answered: Number(attempt.fearCameTrue !== null),
-    cameTrue: Number(attempt.fearCameTrue === 'yes'),
-    partly: Number(attempt.fearCameTrue === 'partly'),
-    rated: Number(rated),
-    fearSum: rated ? attempt.fearLevel : 0,
-    feltSum: rated ? attempt.actualDiscomfort : 0,
-  };
+/** Changes the tally in place, since it runs for every attempt of a long journal. */
+export function addAttempt(tally: Tally, attempt: Attempt): Tally {
+  const verdict = attempt.fearCameTrue;
+  tally.attempts++;
+  if (attempt.outcome === 'didnt_happen') tally.backOuts++;
+  if (verdict !== null) tally.answered++;
+  if (verdict === 'yes') tally.cameTrue++;
+  if (verdict === 'partly') tally.partly++;
+  if (isRated(attempt)) {
+    tally.rated++;
+    tally.fearSum += attempt.fearLevel;
+    tally.feltSum += attempt.actualDiscomfort;
+  }
+  return tally;
 }
 
-function addTo(sum: Tally, part: Tally): Tally {
+function addTally(sum: Tally, part: Tally): Tally {
+  sum.attempts += part.attempts;
+  sum.backOuts += part.backOuts;
   sum.answered += part.answered;
   sum.cameTrue += part.cameTrue;
   sum.partly += part.partly;
@@ -54,34 +66,31 @@ function addTo(sum: Tally, part: Tally): Tally {
   return sum;
 }
 
-const total = (parts: Tally[]): Tally =>
-  parts.reduce(addTo, {
-    answered: 0,
-    cameTrue: 0,
-    partly: 0,
-    rated: 0,
-    fearSum: 0,
-    feltSum: 0,
-  });
+type Kind = Pick<Attempt, 'stat' | 'outcome'>;
 
-function mergeCells(groups: Cell[][]): Cell[] {
-  const merged: Cell[] = [];
-  for (const cells of groups) {
-    for (const cell of cells) {
+/** A tally of attempts that share a stat and an outcome. Any filter is a sum of these. */
+type Cell = Kind & Tally;
+
+function intoCells<Item extends Kind>(
+  groups: readonly (readonly Item[])[],
+  add: (tally: Tally, item: Item) => Tally
+): Cell[] {
+  const cells: Cell[] = [];
+  for (const items of groups) {
+    for (const item of items) {
+      const { stat, outcome } = item;
       const place =
-        STATS.indexOf(cell.stat) * OUTCOMES.length +
-        OUTCOMES.indexOf(cell.outcome);
-      const sum = merged[place];
-      if (sum) addTo(sum, cell);
-      else merged[place] = { ...cell };
+        STATS.indexOf(stat) * OUTCOMES.length + OUTCOMES.indexOf(outcome);
+      cells[place] ??= Object.assign(emptyTally(), { stat, outcome });
+      add(cells[place], item);
     }
   }
-  return merged.filter(Boolean);
+  return cells.filter(Boolean);
 }
 
 const cellsOf = summarise(
-  (page: readonly Attempt[]) => mergeCells([page.map(cellOf)]),
-  mergeCells
+  (page: readonly Attempt[]) => intoCells([page], addAttempt),
+  (parts) => intoCells<Cell>(parts, addTally)
 );
 
 export const matches =
@@ -90,20 +99,16 @@ export const matches =
     (stat === null || kind.stat === stat) &&
     (outcome === null || kind.outcome === outcome);
 
-export const tallyOf = (attempts: Attempt[]): Tally =>
-  total(attempts.map(cellOf));
+export const tallyOf = (attempts: readonly Attempt[]): Tally =>
+  attempts.reduce(addAttempt, emptyTally());
 
 export const evidenceTally = (
   journal: Journal,
   filter: EvidenceFilter
-): Tally => total(cellsOf(journal.attempts).filter(matches(filter)));
-
-export function evidenceSentence(tally: Tally): string | null {
-  if (tally.answered === 0) return null;
-  const partly =
-    tally.partly > 0 ? `, and partly ${formatNumber(tally.partly)}` : '';
-  return `What you feared happened ${formatNumber(tally.cameTrue)} of ${plural(tally.answered, 'time')}${partly}.`;
-}
+): Tally =>
+  cellsOf(journal.attempts)
+    .filter(matches(filter))
+    .reduce(addTally, emptyTally());
 
 export type Means = { fear: number; felt: number; gap: number };
 

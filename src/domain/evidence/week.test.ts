@@ -1,6 +1,7 @@
+import { journalOf } from '@test/journal-of';
 import { QUEST, testApp } from '@test/test-app';
 
-import { weekOf } from './week';
+import { weekOf, weekToLookBackOn } from './week';
 
 it('runs from Monday to Sunday', () => {
   const app = testApp();
@@ -16,7 +17,7 @@ it('runs from Monday to Sunday', () => {
   expect(weekOf(app.journal, '2027-01-21')).toMatchObject({
     attempts: [{ date: '2027-01-18' }, { date: '2027-01-24' }],
     yeses: 1,
-    meanGap: 2.5,
+    means: { gap: 2.5 },
   });
 });
 
@@ -59,3 +60,24 @@ it.each([
   );
   expect(attempts.indexOf(weekOf(app.journal, '2027-01-21').best)).toBe(best);
 });
+
+it.each([{ fearCameTrue: 'yes' }, { checkIn: { rating: 7 } }])(
+  'an attempt with %j is not the best moment, whatever its gap',
+  (hurt) => {
+    const journal = journalOf([{ fearLevel: 3 }, { fearLevel: 10, ...hurt }]);
+    expect(weekOf(journal, '2027-01-21').best.id).toBe('0');
+  }
+);
+
+it.each([
+  [['2027-01-17'], '2027-01-11'],
+  [['2027-01-17', '2027-01-18'], '2027-01-18'],
+  [['2027-01-10'], '2027-01-18'],
+  [['2027-01-11', '2037-01-21'], '2027-01-11'],
+])(
+  'with attempts on %j, 21 January looks back on the week of %s',
+  (dates, monday) => {
+    const journal = journalOf(dates.map((date) => ({ date })));
+    expect(weekToLookBackOn(journal, '2027-01-21').monday).toBe(monday);
+  }
+);

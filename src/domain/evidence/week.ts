@@ -1,13 +1,22 @@
 import { type LocalDate, mondayOf, shiftDays } from '../calendar/dates';
 import { type Journal } from '../journal/journal';
-import { type Attempt } from '../journal/model';
+import { type Attempt, type Outcome } from '../journal/model';
 import { fearGap, happened, wentWorse } from './evidence';
-import { meansOf, tallyOf } from './tally';
+import { type Means, meansOf, type Tally, tallyOf } from './tally';
+
+/** A discomfort or a check-in from here up was hard. */
+export const HARD_RATING = 7;
 
 export type Week = {
+  monday: LocalDate;
   attempts: Attempt[];
   yeses: number;
-  meanGap: number | undefined;
+  noes: number;
+  mixed: number;
+  tally: Tally;
+  means: Means | null;
+  /** Whether it felt hard on average, or most of its attempts still looked hard at their check-ins. */
+  wasHard: boolean;
   best: Attempt | undefined;
 };
 
@@ -22,8 +31,21 @@ function highest(
     .at(-1);
 }
 
-function bestMoment(attempts: Attempt[]): Attempt | undefined {
-  const fair = attempts.filter((each) => happened(each) && !wentWorse(each));
+const stillLookedHard = (journal: Journal, attempt: Attempt): boolean =>
+  (journal.checkIns.get(attempt.id)?.rating ?? 0) >= HARD_RATING;
+
+const hurt = (journal: Journal, attempt: Attempt): boolean =>
+  wentWorse(attempt) ||
+  attempt.fearCameTrue === 'yes' ||
+  stillLookedHard(journal, attempt);
+
+function bestMoment(
+  journal: Journal,
+  attempts: Attempt[]
+): Attempt | undefined {
+  const fair = attempts.filter(
+    (attempt) => happened(attempt) && !hurt(journal, attempt)
+  );
   return (
     highest(fair, (attempt) => fearGap(attempt) || null) ??
     highest(fair, (attempt) => attempt.fearLevel)
@@ -34,10 +56,30 @@ function bestMoment(attempts: Attempt[]): Attempt | undefined {
 export function weekOf(journal: Journal, date: LocalDate): Week {
   const monday = mondayOf(date);
   const attempts = journal.attempts.range(monday, shiftDays(monday, 6));
+  const count = (outcome: Outcome): number =>
+    attempts.filter((attempt) => attempt.outcome === outcome).length;
+  const tally = tallyOf(attempts);
+  const means = meansOf(tally);
+  const made = attempts.filter(happened);
+  const lingering = made.filter((each) => stillLookedHard(journal, each));
   return {
+    monday,
     attempts,
-    yeses: attempts.filter((attempt) => attempt.outcome === 'yes').length,
-    meanGap: meansOf(tallyOf(attempts))?.gap,
-    best: bestMoment(attempts),
+    yeses: count('yes'),
+    noes: count('no'),
+    mixed: count('mixed'),
+    tally,
+    means,
+    wasHard:
+      (means?.felt ?? 0) >= HARD_RATING || 2 * lingering.length > made.length,
+    best: bestMoment(journal, attempts),
   };
+}
+
+/** This week, or, until it has an attempt, last week if that had one. */
+export function weekToLookBackOn(journal: Journal, today: LocalDate): Week {
+  const thisWeek = weekOf(journal, today);
+  if (thisWeek.attempts.length > 0) return thisWeek;
+  const lastWeek = weekOf(journal, shiftDays(today, -7));
+  return lastWeek.attempts.length > 0 ? lastWeek : thisWeek;
 }

@@ -1,25 +1,41 @@
 import { type ReactNode } from 'react';
 
-import { Card, Text } from '@/components/ui';
-import {
-  evidenceSentence,
-  formatMean,
-  meansOf,
-  type Tally,
-} from '@/domain/evidence/tally';
+import { FindingText } from '@/components/findings';
+import { Card } from '@/components/ui';
+import { type Tally } from '@/domain/evidence/tally';
+import { describeTally, type Finding } from '@/domain/evidence/tally-words';
 
-export function EvidenceSummary({ tally }: { tally: Tally }): ReactNode {
-  const sentence = evidenceSentence(tally);
-  const means = meansOf(tally);
-  const [fear, felt] = [means?.fear, means?.felt].map(formatMean);
+type Props = {
+  /** Undefined while a search is still counting. */
+  tally: Tally | undefined;
+  isSearch: boolean;
+  minHeight: number;
+  onHeight: (height: number) => void;
+};
+
+function findingFor({ tally, isSearch }: Props): Finding {
+  if (!tally) return { headline: 'Counting…' };
+  if (tally.attempts > 0) return describeTally(tally);
+  return {
+    headline: 'No attempts match.',
+    detail: isSearch
+      ? 'Try fewer words, or different ones.'
+      : "Nothing you've logged fits these filters.",
+  };
+}
+
+export function EvidenceSummary(props: Props): ReactNode {
+  const { minHeight, onHeight } = props;
   return (
-    <Card edge="happened">
-      {sentence !== null && <Text variant="display">{sentence}</Text>}
-      <Text tone="muted">
-        {means
-          ? `On average you feared ${fear} and felt ${felt}.`
-          : `Average fear: ${fear}\nAverage discomfort: ${felt}`}
-      </Text>
+    <Card
+      edge="happened"
+      accessible
+      aria-live="polite"
+      className="justify-center"
+      style={{ minHeight }}
+      onLayout={({ nativeEvent }) => onHeight(nativeEvent.layout.height)}
+    >
+      <FindingText finding={findingFor(props)} />
     </Card>
   );
 }

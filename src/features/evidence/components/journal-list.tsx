@@ -1,37 +1,89 @@
 import { router } from 'expo-router';
-import { type ReactNode } from 'react';
+import { type ReactNode, useMemo, useState } from 'react';
 
 import { ListScreen } from '@/components/screen';
-import { Button, EmptyState } from '@/components/ui';
+import { Button, Caption, EmptyState } from '@/components/ui';
+import { SearchField } from '@/components/ui/search-field';
+import { searchJournal } from '@/domain/evidence/search';
+import { wordsOf } from '@/domain/words/fold';
+import { plural } from '@/domain/words/labels';
 import { EntryRow } from '@/features/journal';
-import { useAppState } from '@/store/hooks';
+import { useJournal } from '@/store/hooks';
 
 import { useNewestRows } from '../hooks/use-newest-rows';
+import { useSearch } from '../hooks/use-search';
 
 const everyEntry = (): boolean => true;
 
 export function JournalList({ header }: { header: ReactNode }): ReactNode {
-  const entries = useAppState((state) => state.journal.journalEntries);
+  const journal = useJournal();
+  const [query, setQuery] = useState('');
+  const found = useSearch(
+    useMemo(() => {
+      const words = wordsOf(query);
+      return words.length > 0 ? () => searchJournal(journal, words) : null;
+    }, [journal, query])
+  );
+  const rows = useNewestRows({
+    table: journal.journalEntries,
+    test: everyEntry,
+    found: found?.rows,
+  });
+
+  const empty = found ? (
+    found.total === 0 && (
+      <EmptyState
+        icon="search"
+        title="No entries match"
+        body="Try fewer words, or different ones."
+      >
+        <Button
+          variant="outline"
+          label="Clear search"
+          onPress={() => setQuery('')}
+        />
+      </EmptyState>
+    )
+  ) : (
+    <EmptyState
+      icon="feather"
+      title="Room for your own words"
+      body="Write what you learned or how you felt, whenever you like. It stays on this phone."
+    />
+  );
+
   return (
     <ListScreen
-      {...useNewestRows(entries, everyEntry)}
+      {...rows}
       Row={EntryRow}
-      empty={
-        <EmptyState
-          icon="feather"
-          title="Room for your own words"
-          body="Write what you learned or how you felt, whenever you like. It stays on this phone."
-        />
-      }
+      empty={empty}
       footer={
         <Button
           icon="edit-3"
           label="Write an entry"
-          onPress={() => router.navigate('/journal/new')}
+          onPress={() => {
+            // A search would hide the new entry.
+            setQuery('');
+            router.navigate('/journal/new');
+          }}
         />
       }
     >
       {header}
+      {(rows.items.length > 0 || found) && (
+        <SearchField
+          label="Search your journal"
+          value={query}
+          onChange={setQuery}
+        />
+      )}
+      {found && found.total !== 0 && (
+        <Caption aria-live="polite">
+          {found.total
+            ? `${plural(found.total, 'entry', 'entries')} found`
+            : 'Searching…'}
+        </Caption>
+      )}
     </ListScreen>
   );
 }

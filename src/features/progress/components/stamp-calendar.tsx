@@ -11,12 +11,10 @@ import {
   type LocalDate,
   monthWeeks,
   nameMonth,
-  shiftMonths,
 } from '@/domain/calendar/dates';
+import { MONTHS, neighbours } from '@/domain/evidence/paging';
 import { plural } from '@/domain/words/labels';
 import { useJournalState } from '@/store/hooks';
-
-import { useJournalSpan } from '../hooks/use-journal-span';
 
 type DayProps = { date: LocalDate; isStamped: boolean; isToday: boolean };
 
@@ -25,12 +23,15 @@ const Day = memo(function Day({
   isStamped,
   isToday,
 }: DayProps): ReactNode {
+  if (!isStamped && !isToday) {
+    return <Caption className="flex-1 text-center">{dayOfMonth(date)}</Caption>;
+  }
   if (!isStamped) {
     return (
-      <View
-        className={`min-h-9 min-w-9 items-center justify-center rounded-full border ${isToday ? 'border-line' : 'border-transparent'}`}
-      >
-        <Caption>{dayOfMonth(date)}</Caption>
+      <View className="flex-1 items-center">
+        <View className="min-h-9 min-w-9 items-center justify-center rounded-full border border-line">
+          <Caption>{dayOfMonth(date)}</Caption>
+        </View>
       </View>
     );
   }
@@ -39,7 +40,7 @@ const Day = memo(function Day({
       role="button"
       aria-label={`${formatDate(date, 'full')}, stamped`}
       onPress={() => router.navigate(pathTo('day', date))}
-      className="size-11 items-center justify-center active:opacity-70"
+      className="h-11 flex-1 items-center justify-center active:opacity-70"
     >
       <Stamp size={38} figure={dayOfMonth(date)} />
     </Tappable>
@@ -48,13 +49,23 @@ const Day = memo(function Day({
 
 export function StampCalendar(): ReactNode {
   const { journal, today } = useJournalState();
-  const { from, to } = useJournalSpan();
-  const [offset, setOffset] = useState(0);
-  const month = shiftMonths(firstOfMonth(today), offset);
+  const [chosen, setChosen] = useState<LocalDate>();
+  const month = chosen ?? firstOfMonth(today);
+  const { previous, next } = neighbours(journal.stamps, {
+    period: MONTHS,
+    start: month,
+    today,
+  });
   const weeks = useMemo(() => monthWeeks(month), [month]);
-  const stamped = weeks
-    .flat()
-    .filter((date) => date && journal.stamps.get(date));
+  const stamped = journal.stamps
+    .range(month.slice(0, 'YYYY-MM'.length))
+    .map((stamp) => stamp.date);
+
+  function step(by: number): void {
+    const to = by < 0 ? previous : next;
+    // Back on this month, it follows today into the next.
+    setChosen(to === firstOfMonth(today) ? undefined : to);
+  }
 
   return (
     // On a narrow phone it reaches into the gutters, so that each day stays 44 points wide.
@@ -66,9 +77,9 @@ export function StampCalendar(): ReactNode {
       <Pager
         title={`${nameMonth(month, today)} · ${plural(stamped.length, 'stamp')}`}
         unit="month"
-        hasPrevious={month > from}
-        hasNext={month < firstOfMonth(to)}
-        onStep={(by) => setOffset(offset + by)}
+        hasPrevious={previous !== undefined}
+        hasNext={next !== undefined}
+        onStep={step}
       />
       <View aria-hidden className="flex-row">
         {[...'MTWTFSS'].map((initial, i) => (
@@ -78,21 +89,19 @@ export function StampCalendar(): ReactNode {
         ))}
       </View>
       {weeks.map((week, row) => (
-        <View key={row} className="flex-row">
-          {week.map((date, column) => (
-            <View
-              key={column}
-              className="min-h-11 flex-1 items-center justify-center"
-            >
-              {date !== null && (
-                <Day
-                  date={date}
-                  isStamped={stamped.includes(date)}
-                  isToday={date === today}
-                />
-              )}
-            </View>
-          ))}
+        <View key={row} className="min-h-11 flex-row items-center">
+          {week.map((date, column) =>
+            date === null ? (
+              <View key={column} className="flex-1" />
+            ) : (
+              <Day
+                key={column}
+                date={date}
+                isStamped={stamped.includes(date)}
+                isToday={date === today}
+              />
+            )
+          )}
         </View>
       ))}
     </Card>

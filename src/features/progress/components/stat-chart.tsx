@@ -1,42 +1,69 @@
-import { type ReactNode } from 'react';
+import { Fragment, type ReactNode } from 'react';
 import { View } from 'react-native';
+import Svg, { Rect } from 'react-native-svg';
 
-import { Card, Meter, Text } from '@/components/ui';
+import { Card, colors, Text } from '@/components/ui';
 import { type StatTotal } from '@/domain/rewards/totals';
 import { formatNumber, STAT_LABELS } from '@/domain/words/labels';
 
 const SHORTEST_SCALE = 100;
+// Any larger, and a small phone has no room left for the bars.
+const LARGEST_TEXT = 1.5;
 
 export function StatChart({ totals }: { totals: StatTotal[] }): ReactNode {
   const scale = Math.max(SHORTEST_SCALE, ...totals.map(({ xp }) => xp));
   const spoken = totals.map(({ stat, xp }) => `${STAT_LABELS[stat]} ${xp}`);
   return (
-    <Card accessible role="img" aria-label={`XP by stat: ${spoken.join(', ')}`}>
-      <View aria-hidden className="flex-row gap-3">
-        <View className="shrink gap-1">
-          {totals.map(({ stat }) => (
-            <Text key={stat} numberOfLines={1} adjustsFontSizeToFit>
-              {STAT_LABELS[stat]}
-            </Text>
-          ))}
+    <Card
+      accessible
+      role="img"
+      aria-label={`XP by stat: ${spoken.join(', ')}`}
+      className="flex-row gap-3"
+    >
+      <View aria-hidden className="shrink">
+        {totals.map(({ stat }) => (
+          <Text
+            key={stat}
+            numberOfLines={1}
+            maxFontSizeMultiplier={LARGEST_TEXT}
+            className="py-0.5"
+          >
+            {STAT_LABELS[stat]}
+          </Text>
+        ))}
+      </View>
+      <View className="min-w-8 flex-1">
+        {/* Raised by half a bar, so that each is centred on its row. */}
+        <View className="absolute inset-x-0 -top-1 bottom-1">
+          <Svg width="100%" height="100%">
+            {totals.map(({ stat, xp }, row) => {
+              const y = `${(100 * (row + 0.5)) / totals.length}%`;
+              const bar = { y, height: 8, rx: 4 };
+              return (
+                <Fragment key={stat}>
+                  <Rect {...bar} width="100%" fill={colors.ink} />
+                  <Rect
+                    {...bar}
+                    width={`${(100 * xp) / scale}%`}
+                    fill={colors.earned}
+                  />
+                </Fragment>
+              );
+            })}
+          </Svg>
         </View>
-        <View className="flex-1 gap-1">
-          {totals.map(({ stat, xp }) => (
-            <Meter
-              key={stat}
-              label={STAT_LABELS[stat]}
-              share={xp / scale}
-              className="flex-1 justify-center"
-            />
-          ))}
-        </View>
-        <View className="items-end gap-1">
-          {totals.map(({ stat, xp }) => (
-            <Text key={stat} tone="muted">
-              {formatNumber(xp)}
-            </Text>
-          ))}
-        </View>
+      </View>
+      <View aria-hidden className="items-end">
+        {totals.map(({ stat, xp }) => (
+          <Text
+            key={stat}
+            tone="muted"
+            maxFontSizeMultiplier={LARGEST_TEXT}
+            className="py-0.5"
+          >
+            {formatNumber(xp)}
+          </Text>
+        ))}
       </View>
     </Card>
   );

@@ -2,21 +2,18 @@ import { router } from 'expo-router';
 import { type ReactNode } from 'react';
 
 import { Eyebrow, LinkCard, Text } from '@/components/ui';
+import { type LocalDate, mondayOf } from '@/domain/calendar/dates';
 import { type Week } from '@/domain/evidence/week';
-import { plural } from '@/domain/words/labels';
+import { weekLine } from '@/domain/evidence/week-words';
 
-import { describeGap } from '../describe-gap';
+type Props = { week: Week; today: LocalDate };
 
-export function WeekCard({ week }: { week: Week }): ReactNode {
-  const parts = [plural(week.attempts.length, 'attempt')];
-  if (week.yeses > 0) parts.push(plural(week.yeses, 'yes', 'yeses'));
-  if (week.meanGap !== undefined) parts.push(describeGap(week.meanGap));
+export function WeekCard({ week, today }: Props): ReactNode {
+  const which = week.monday === mondayOf(today) ? 'This' : 'Last';
   return (
-    <LinkCard edge="happened" onPress={() => router.navigate('/week')}>
-      <Eyebrow>Weekly Look Back</Eyebrow>
-      <Text variant="label">
-        {week.attempts.length > 0 ? parts.join(', ') : 'A quiet week so far'}
-      </Text>
+    <LinkCard onPress={() => router.navigate('/week')}>
+      <Eyebrow>{`Weekly Look Back · ${which}\u00a0week`}</Eyebrow>
+      <Text variant="label">{weekLine(week)}</Text>
     </LinkCard>
   );
 }

@@ -1,69 +1,63 @@
-import { router } from 'expo-router';
 import { type ReactNode } from 'react';
 import { View } from 'react-native';
 
-import { pathTo } from '@/components/screen';
-import {
-  Caption,
-  Card,
-  Eyebrow,
-  Heading,
-  LinkCard,
-  Text,
-} from '@/components/ui';
+import { FindingText } from '@/components/findings';
+import { Caption, Card, Heading, Text } from '@/components/ui';
 import { formatMean } from '@/domain/evidence/tally';
 import { type Week } from '@/domain/evidence/week';
-import { Quote } from '@/features/evidence';
+import {
+  describeOtherOutcomes,
+  describeWeek,
+} from '@/domain/evidence/week-words';
 
-import { describeGap } from '../describe-gap';
+import { BestMoment } from './best-moment';
 
-function Figure({
-  label,
-  value,
-}: {
-  label: string;
-  value: string | number;
-}): ReactNode {
+type FigureProps = { label: string; value: string | number };
+
+function Figure({ label, value }: FigureProps): ReactNode {
   return (
-    <Card
+    <View
       accessible
       role="group"
       aria-label={`${label}: ${value}`}
-      className="grow items-center gap-0 px-2"
+      className="grow items-center"
     >
       <Text variant="title">{value}</Text>
       <Caption>{label}</Caption>
+    </View>
+  );
+}
+
+function Figures({ week }: { week: Week }): ReactNode {
+  const { attempts, yeses, noes, means } = week;
+  const others = describeOtherOutcomes(week);
+  return (
+    <Card className="gap-2 px-2">
+      <View className="flex-row flex-wrap gap-2">
+        <Figure label="Attempts" value={attempts.length} />
+        {yeses + noes > 0 && (
+          <>
+            <Figure label="Yeses" value={yeses} />
+            <Figure label="Noes" value={noes} />
+          </>
+        )}
+        {means && (
+          <Figure label="Average fear-gap" value={formatMean(means.gap)} />
+        )}
+      </View>
+      {others !== null && <Caption className="text-center">{others}</Caption>}
     </Card>
   );
 }
 
 export function WeekSummary({ week }: { week: Week }): ReactNode {
-  const { attempts, yeses, meanGap, best } = week;
   return (
     <>
-      <View className="flex-row flex-wrap gap-2">
-        <Figure label="Attempts" value={attempts.length} />
-        <Figure label="Yeses" value={yeses} />
-        <Figure label="Average fear-gap" value={formatMean(meanGap)} />
-      </View>
-      {meanGap !== undefined && (
-        <Text tone="muted">{`On average, it was ${describeGap(meanGap)}.`}</Text>
-      )}
-      {best && (
-        <LinkCard
-          edge="earned"
-          onPress={() => router.navigate(pathTo('logged', best.id))}
-        >
-          <Eyebrow>Best moment</Eyebrow>
-          <Text variant="display">{best.questTitle}</Text>
-          <Quote
-            lead={`You feared, at ${best.fearLevel}:`}
-            words={best.fearText}
-            lines={3}
-          />
-          <Quote lead="What happened:" words={best.actualText} lines={3} />
-        </LinkCard>
-      )}
+      <Card edge="happened">
+        <FindingText finding={describeWeek(week)} />
+      </Card>
+      {week.tally.backOuts < week.tally.attempts && <Figures week={week} />}
+      {week.best && <BestMoment attempt={week.best} />}
       <Heading>Every attempt</Heading>
     </>
   );

@@ -14,7 +14,7 @@ export function DayScreen(): ReactNode {
   if (!journal.stamps.get(date)) return <NotFoundScreen />;
   return (
     <ListScreen
-      back="Progress"
+      back="A stamped day"
       items={journal.attempts.range(date).reverse()}
       Row={AttemptRow}
       empty={

@@ -2,18 +2,24 @@ import { type ReactNode, useState } from 'react';
 
 import { ListScreen } from '@/components/screen';
 import { Card, EmptyState, Pager, Title } from '@/components/ui';
-import { mondayOf, nameWeek, shiftDays } from '@/domain/calendar/dates';
-import { weekOf } from '@/domain/evidence/week';
+import { nameWeek } from '@/domain/calendar/dates';
+import { neighbours, WEEKS } from '@/domain/evidence/paging';
+import { weekOf, weekToLookBackOn } from '@/domain/evidence/week';
 import { AttemptRow } from '@/features/evidence';
 import { useJournalState } from '@/store/hooks';
 
 import { WeekSummary } from '../components/week-summary';
-import { useJournalSpan } from '../hooks/use-journal-span';
 
 export function WeekScreen(): ReactNode {
   const { journal, today } = useJournalState();
-  const { from, to } = useJournalSpan();
-  const [monday, setMonday] = useState(mondayOf(today));
+  const [monday, setMonday] = useState(
+    () => weekToLookBackOn(journal, today).monday
+  );
+  const { previous, next } = neighbours(journal.attempts, {
+    period: WEEKS,
+    start: monday,
+    today,
+  });
   const week = weekOf(journal, monday);
   return (
     <ListScreen
@@ -33,9 +39,9 @@ export function WeekScreen(): ReactNode {
         <Pager
           title={nameWeek(monday, today)}
           unit="week"
-          hasPrevious={monday > from}
-          hasNext={monday < mondayOf(to)}
-          onStep={(by) => setMonday(shiftDays(monday, by * 7))}
+          hasPrevious={previous !== undefined}
+          hasNext={next !== undefined}
+          onStep={(by) => setMonday((by < 0 ? previous : next) ?? monday)}
         />
       </Card>
       {week.attempts.length > 0 && <WeekSummary week={week} />}

@@ -1,0 +1,2 @@
+export { FearChart } from './fear-chart';
+export { FindingText } from './finding-text';
