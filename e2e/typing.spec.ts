@@ -1,37 +1,57 @@
 import { expect, test } from './support/test';
 
-test('typing lag: with 2,000 attempts, a key writes only the draft and redraws nothing else', async ({
+/**
+ * Counts the components that render, within the focused field and elsewhere.
+ * React reports each commit to this hook, which its DevTools use, in a release build too.
+ */
+function countRenders() {
+  const PERFORMED_WORK = 1;
+  const elementOf = (fiber) =>
+    !fiber || fiber.stateNode instanceof Element
+      ? fiber?.stateNode
+      : elementOf(fiber.child);
+
+  function count(fiber) {
+    if (fiber.flags & PERFORMED_WORK) {
+      const field = document.activeElement.parentElement;
+      window.renders[
+        field.contains(elementOf(fiber)) ? 'field' : 'elsewhere'
+      ]++;
+    }
+    if (fiber.child === fiber.alternate?.child) return;
+    for (let child = fiber.child; child; child = child.sibling) count(child);
+  }
+
+  window.__REACT_DEVTOOLS_GLOBAL_HOOK__ = {
+    supportsFiber: true,
+    inject: () => 1,
+    onCommitFiberRoot: (_, root) => window.renders && count(root.current),
+  };
+}
+
+test('typing lag: with 2,000 attempts, a key writes only the draft and renders only its field', async ({
   app,
   page,
 }) => {
+  await page.addInitScript(countRenders);
   await app.loadSample(2_000);
   await app.tab('Log', 'Journal');
   await app.tap('Write an entry');
-  await app.field('Your words').focus();
-  await page.clock.runFor(1_000);
+  await app.field('Your words').click();
+  await page.clock.runFor(5_000);
   const seen = await page.evaluateHandle(() => {
-    const seen = { keys: [], redrawn: [] };
+    const keys = [];
     const { setItem } = Storage.prototype;
     Storage.prototype.setItem = function (key, value) {
-      seen.keys.push(key);
+      keys.push(key);
       setItem.call(this, key, value);
     };
-    new MutationObserver((changes) => {
-      const elsewhere = changes.filter(
-        ({ target }) => !document.activeElement.contains(target)
-      );
-      seen.redrawn.push(...elsewhere.map(({ target }) => target.nodeName));
-    }).observe(document.body, {
-      subtree: true,
-      childList: true,
-      attributes: true,
-      characterData: true,
-    });
-    return seen;
+    window.renders = { field: 0, elsewhere: 0 };
+    return { keys, renders: window.renders };
   });
   await page.keyboard.type('hello');
-  expect(await seen.jsonValue()).toEqual({
-    keys: Array(5).fill('drafts:entry/new'),
-    redrawn: [],
-  });
+  const { keys, renders } = await seen.jsonValue();
+  expect(keys).toEqual(Array(5).fill('drafts:entry/new'));
+  expect(renders.field).toBeGreaterThanOrEqual(5);
+  expect(renders.elsewhere).toBe(0);
 });
