@@ -35,6 +35,11 @@ export function SettingsScreen(): ReactNode {
           label="Packs and purchases"
           onPress={() => router.navigate('/store')}
         />
+        <SettingRow
+          icon="shield"
+          label="Privacy policy"
+          onPress={() => router.navigate('/privacy')}
+        />
       </View>
       <View className="pt-2">
         <Heading>Your data</Heading>
