@@ -15,7 +15,7 @@ export interface LiveSurface {
 
 const STARTED = 'started';
 
-function ongoingQuest(snapshot: Snapshot): OngoingQuest | null {
+export function ongoingQuest(snapshot: Snapshot): OngoingQuest | null {
   if (!snapshot.quest || !snapshot.liveUntil) return null;
   const { title, detail, link } = restingFace(snapshot);
   return {
