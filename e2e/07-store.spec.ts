@@ -54,6 +54,29 @@ test('an error is a toast, offline says so, and a pending purchase waits', async
   await expect(bundle).toHaveCount(0);
 });
 
+for (const [success, act] of Object.entries({
+  'a purchase': (app) => app.tap('Buy', app.role('group', 'Dating')),
+  'a restore': (app) => app.tap('Restore purchases'),
+  'Try again': (app) => app.tap('Try again'),
+  'a late approval': (app) =>
+    app.phone((phone) => phone.services.billing.complete('dating')),
+  'a return to the app': (app) => app.phone((phone) => phone.setInFront(true)),
+})) {
+  test(`with the connection back, "unreachable" goes after ${success}`, async ({
+    app,
+  }) => {
+    await app.setWorld({ storeMode: 'offline' });
+    await app.open('/store');
+    await app.tap('Restore purchases');
+    await expect(app.text('The store is unreachable')).toHaveCount(2);
+
+    await app.setWorld({ storeMode: 'succeed' });
+    await act(app);
+    await app.sees('Buy for £9.99');
+    expect(await app.text('The store is unreachable').count()).toBe(0);
+  });
+}
+
 test('after a revocation, an attempt stays whole and a prediction can be finished', async ({
   app,
 }) => {

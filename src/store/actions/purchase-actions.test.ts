@@ -47,6 +47,24 @@ it.each([
   expect([openQuests(app), app.state.toast?.text]).toEqual([75, message]);
 });
 
+it.each([
+  ['[{"productId":"career","purchas', []],
+  ['{"productId":"career"}', []],
+  [
+    JSON.stringify([
+      null,
+      { productId: 'dating' },
+      { productId: 'career', purchasedAt: '2027-01-21', transactionId: '1' },
+    ]),
+    ['career'],
+  ],
+])('keeps the whole entitlements of the cache %s', (cached, packs) => {
+  const app = testApp();
+  app.phone.services.storage.open('entitlements').set('owned', cached);
+  app.restart();
+  expect(app.state.packs).toEqual(packs);
+});
+
 it('unlocks a pending purchase that finishes while the app is closed', async () => {
   const app = await afterBuying('career', { storeMode: 'pending' });
   expect(app.state.pendingProducts).toEqual(['career']);

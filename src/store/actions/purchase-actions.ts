@@ -1,10 +1,10 @@
-import { z } from 'zod';
 import { shallow } from 'zustand/vanilla/shallow';
 
-import { parseJson } from '@/domain/journal/json';
+import { isRecord, parseJson } from '@/domain/journal/json';
 import { applyReport, ownedPacks } from '@/domain/purchases/entitlements';
 import {
   type Entitlement,
+  type Product,
   PRODUCT_IDS,
   type ProductId,
   type StoreReport,
@@ -16,6 +16,8 @@ import { type Core } from '../core';
 import { succeeds } from '../succeeds';
 
 export type PurchaseActions = {
+  /** Rejects when the store cannot be reached. */
+  getProducts(): Promise<Product[]>;
   buy(productId: ProductId): Promise<void>;
   restorePurchases(): Promise<void>;
   refreshPurchases(): Promise<void>;
@@ -24,13 +26,12 @@ export type PurchaseActions = {
 
 const CACHE_KEY = 'owned';
 
-const cacheSchema = z.array(
-  z.object({
-    productId: z.enum(PRODUCT_IDS),
-    purchasedAt: z.string(),
-    transactionId: z.string(),
-  })
-);
+// Read at every start, which must not wait for zod to load.
+const isEntitlement = (value: unknown): value is Entitlement =>
+  isRecord(value) &&
+  PRODUCT_IDS.some((id) => id === value.productId) &&
+  typeof value.purchasedAt === 'string' &&
+  typeof value.transactionId === 'string';
 
 const FAILURES: Partial<Record<BillingResult['status'], string>> = {
   failed: "That didn't go through. Please try again in a moment.",
@@ -47,7 +48,8 @@ export function purchaseActions(core: Core): PurchaseActions {
 
   let entitlements: Entitlement[] = [];
   succeeds(() => {
-    entitlements = cacheSchema.parse(parseJson(cache.get(CACHE_KEY)) ?? []);
+    const cached = parseJson(cache.get(CACHE_KEY));
+    if (Array.isArray(cached)) entitlements = cached.filter(isEntitlement);
   });
   state.setState({ packs: ownedPacks(entitlements) });
 
@@ -83,6 +85,14 @@ export function purchaseActions(core: Core): PurchaseActions {
   }
 
   return {
+    async getProducts() {
+      const products = await billing.getProducts();
+      if (state.getState().toast?.text === FAILURES.unreachable) {
+        state.setState({ toast: null });
+      }
+      return products;
+    },
+
     async buy(productId) {
       const status = await ask(productId, () => billing.buy(productId));
       if (status === 'answered') {

@@ -1,17 +1,31 @@
-import { useEffect, useState } from 'react';
+import { useCallback, useEffect, useState } from 'react';
 
 import { type Product } from '@/domain/purchases/products';
-import { useServices } from '@/store/hooks';
+import { useActions, useAppState } from '@/store/hooks';
 
 export type Prices = Product[] | 'loading' | 'unreachable';
 
+/** Until it has prices, asks again whenever the store has answered anything else. */
 export function useProducts(): { prices: Prices; retry: () => void } {
-  const { billing } = useServices();
-  const [prices, setPrices] = useState<Prices>('loading');
+  const { getProducts } = useActions();
+  // Each answer from the store replaces this list.
+  const pending = useAppState((state) => state.pendingProducts);
+  const [products, setProducts] = useState<Product[] | null>(null);
+  const [hasFailed, setHasFailed] = useState(false);
+
+  const load = useCallback(
+    () => void getProducts().then(setProducts, () => setHasFailed(true)),
+    [getProducts]
+  );
   useEffect(() => {
-    if (prices === 'loading') {
-      billing.getProducts().then(setPrices, () => setPrices('unreachable'));
-    }
-  }, [billing, prices]);
-  return { prices, retry: () => setPrices('loading') };
+    if (!products) load();
+  }, [load, pending, products]);
+
+  return {
+    prices: products ?? (hasFailed ? 'unreachable' : 'loading'),
+    retry() {
+      setHasFailed(false);
+      load();
+    },
+  };
 }
