@@ -5,29 +5,43 @@
 /* The body is the phone: its transform keeps dialogs inside the frame. */
 @media (min-width: 860px) {
   html {
+    --phone-width: 390px;
+    --phone-height: min(844px, 100vh - 32px);
+    --gap: 40px;
+    --panel-width: 380px;
     display: flex;
     align-items: center;
     justify-content: center;
-    gap: 40px;
+    gap: var(--gap);
     overflow: hidden;
   }
 
   html > body {
     flex: none;
-    width: 390px;
-    height: min(844px, 100vh - 32px);
+    width: var(--phone-width);
+    height: var(--phone-height);
     border-radius: 28px;
     box-shadow: 0 0 0 6px #22324d;
     transform: translateZ(0);
   }
 
+  /* A tap's place is told from the page's corner, which on a phone is the screen's too. */
+  [data-testid='tap-shield'] {
+    translate: calc(
+        (var(--phone-width) + var(--gap) + var(--panel-width) - 100vw) / 2
+      )
+      calc((var(--phone-height) - 100vh) / 2);
+  }
+
   #panel {
     display: block;
-    width: 380px;
+    width: var(--panel-width);
     max-height: calc(100vh - 32px);
     overflow-y: auto;
     color: #c9d6dd;
-    font: 13px/1.4 system-ui, sans-serif;
+    font:
+      13px/1.4 system-ui,
+      sans-serif;
   }
 }
 
