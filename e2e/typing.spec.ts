@@ -51,7 +51,7 @@ test('typing lag: with 2,000 attempts, a key writes only the draft and renders o
   });
   await page.keyboard.type('hello');
   const { keys, renders } = await seen.jsonValue();
-  expect(keys).toEqual(Array(5).fill('drafts:entry/new'));
   expect(renders.field).toBeGreaterThanOrEqual(5);
   expect(renders.elsewhere).toBe(0);
+  expect(keys).toEqual(Array(5).fill('drafts:entry/new'));
 });

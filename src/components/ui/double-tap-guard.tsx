@@ -24,6 +24,7 @@ function Shield({ state }: Pick<DoubleTaps, 'state'>): ReactNode {
   return (
     <View
       aria-hidden
+      testID="tap-shield"
       collapsable={false}
       // A field that the first tap focused keeps its caret.
       onPointerDown={(event) => event.preventDefault()}
