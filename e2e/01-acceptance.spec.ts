@@ -71,6 +71,7 @@ test("4: yesterday's attempt asks for a check-in, once", async ({ app }) => {
   await app.choose('Discomfort now', 1);
   await app.type('How you see it now', 'Smaller');
   await app.tap('Save');
+  await app.tap('Back to Today');
 
   await app.sees('Within reach today');
   await app.seesNo('Check in on');

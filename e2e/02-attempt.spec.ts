@@ -18,14 +18,18 @@ test('from Today, an attempt takes eight taps and no typing', async ({
   ];
   for (const target of taps) await target.click();
 
-  await app.sees("That's the win.", '+10 XP', 'A beginning.');
+  await app.sees(
+    'A yes, and it was easier than you feared.',
+    '+10 XP',
+    'A beginning. You logged your first attempt.'
+  );
   await expect(app.role('img', 'Feared 6, Felt 2, 4 easier')).toBeVisible();
   expect(await app.world('pulses')).toBe(1);
   await app.tap('Back to Today');
   await expect(app.suggestions().first()).toContainText('Tried today');
 });
 
-test('predictions wait on Today through a restart, and count for the day of going in', async ({
+test('predictions wait on Today through a restart, and can count for the day of going in', async ({
   app,
 }) => {
   await app.goIn(HELLO);
@@ -36,12 +40,12 @@ test('predictions wait on Today through a restart, and count for the day of goin
   await app.open();
   await app.seesNo('shows on your lock screen');
 
-  await app.tap(/How did it go\? .* Say hello first/i);
+  await app.tap(/Say hello first .* How did it go\?/);
   await app.tap('Discard');
   await app.tap('Discard it');
   await app.tap('How did it go?');
   await app.sees('You feared, at 9: “A long sigh”');
-  await app.fillOutcome();
+  await app.fillOutcome({ day: 'Thu 21 Jan' });
   await app.tap('Save');
   await app.tap('Back to Today');
   await app.seesNo('Current quest');
@@ -201,8 +205,9 @@ test('an unknown route or id gets a way back', async ({ app }) => {
     '/nowhere',
     '/quest/x',
     '/attempt/x',
-    '/entry/x',
-    '/entry/x/edit',
+    '/logged/x',
+    '/history/x',
+    '/logged/x/edit',
     '/journal/x',
     '/journey/x',
     '/pack/x',

@@ -8,7 +8,7 @@ test('a whole journey is ticked step by step, and celebrated', async ({
   for (let step = 0; step < 5; step++) {
     await app.tab('Quests');
     await app.tap(/^First words/);
-    await expect(app.text('· Done')).toHaveCount(step);
+    await expect(app.button(/· Done:/)).toHaveCount(step);
     await app.tap('Open the next step');
     await app.tap('Log attempt');
     await app.fillFear();
@@ -65,6 +65,11 @@ test('a rehearsal starts from the opener, earns nothing, and is at hand when goi
     attempts: [],
     stamps: [],
   });
+
+  await app.open(`/rehearse/${TABLE.id}`);
+  await app.type('Your script', ' ');
+  await app.tap('Save rehearsal');
+  expect((await app.stored()).rehearsals).toEqual([]);
 });
 
 test('Make smaller edits a copy, reuses it, and offers Rehearse at difficulty 1', async ({

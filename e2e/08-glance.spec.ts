@@ -86,3 +86,44 @@ test('a link logs only once confirmed, and a bad one logs nothing', async ({
     { outcome: 'mixed', source: 'shortcut' },
   ]);
 });
+
+test('a tap that arrives with its form open can be made one with it', async ({
+  app,
+}) => {
+  await app.goIn(TABLE);
+  await app.tap('How did it go?');
+  await app.fillOutcome({ outcome: 'Yes' });
+  await app.tap('Tap “Yes”');
+  await app.choose('Is this the same attempt?', 'Same attempt');
+  await app.tap('Save');
+  expect(await app.stored()).toMatchObject({
+    predictions: [],
+    attempts: [{ fearLevel: 8, actualDiscomfort: 3 }],
+  });
+});
+
+test('two taps at one quest are pointed out, and both can be kept', async ({
+  app,
+}) => {
+  for (let time = 0; time < 2; time++) {
+    await app.open(`/quick-log?outcome=yes&quest=${TABLE.id}`);
+    await app.tap('Log it');
+  }
+  await app
+    .button(/Logged twice\?/)
+    .first()
+    .click();
+  await app.tap('Keep both');
+  await app.tap('Back');
+  await expect(app.button(/complete on phone$/)).toHaveCount(2);
+});
+
+test('the quick log says so when the watch logs its quest meanwhile', async ({
+  app,
+}) => {
+  await app.goIn(TABLE);
+  await app.open('/quick-log');
+  await app.tap('Tap “Yes”');
+  await app.sees("That's logged", '“Yes” on your watch');
+  await app.seesNo('Log this attempt?');
+});

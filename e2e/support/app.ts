@@ -27,7 +27,7 @@ export class App {
   }
 
   async select(label, option) {
-    await this.tap(new RegExp(`^${label}:`));
+    await this.tap(new RegExp(`^${label.replace('?', '\\?')}:`));
     await this.choose(label, option);
   }
 
@@ -86,7 +86,7 @@ export class App {
     if (verdict) await this.choose('Did what you feared happen?', verdict);
     if (outcome !== "Didn't happen")
       await this.choose('Actual discomfort', felt);
-    if (day) await this.select('Count it for', day);
+    if (day) await this.select('When was it?', day);
   }
 
   async fillAttempt(quest, answers) {

@@ -56,6 +56,8 @@ export const TOURS = {
       '/nowhere',
       '/pack/dating',
       '/quest-editor',
+      '/privacy',
+      '/journey/heard-at-work',
       `/quest/${HELLO.id}`,
     ]);
     await everyTap(app, visit, [
@@ -66,8 +68,15 @@ export const TOURS = {
       'Log attempt',
       "I'm going in",
     ]);
+    await everyPath(app, visit, ['/ask']);
+    await everyTap(app, visit, [/Change$/]);
     await app.fillAttempt(TABLE);
-    await everyTap(app, visit, ['Add a journal note', 'Save']);
+    await everyTap(app, visit, [
+      /^When was it/,
+      'Cancel',
+      'Add a journal note',
+      'Save',
+    ]);
   },
 
   async 'a full journal'(app, visit) {
@@ -80,6 +89,7 @@ export const TOURS = {
       '/journey/first-words',
       '/quick-log',
       `/quest/${TABLE.id}`,
+      `/history/${TABLE.id}`,
       '/journal/new',
     ]);
     await app.open('/log');
@@ -95,6 +105,41 @@ export const TOURS = {
     await app.fillOutcome({ outcome: "Didn't happen" });
     await visit("didn't happen");
     await everyTap(app, visit, ['Save']);
+  },
+
+  async 'evidence given back'(app, visit) {
+    await app.loadSample(60);
+    await app.tap(/^Check in on/);
+    await app.page.getByRole('radio', { name: '1', exact: true }).click();
+    await app.type('How you see it now', 'Nobody remembers it but me.');
+    await everyTap(app, visit, [
+      'Save',
+      'Back to Today',
+      'How did it go?',
+      'Edit the fear',
+      'Save the fear',
+    ]);
+    await app.fillOutcome({ verdict: 'Not at all' });
+    await everyTap(app, visit, ['Save', 'Back to Today']);
+    await app.open(`/attempt/${TABLE.id}`);
+    await app.role('group', 'Common fears').getByRole('button').first().click();
+    await app.choose('Fear level', 7);
+    await app.sees('Your evidence');
+    await visit('your evidence');
+    await app.passDays(9);
+    await everyPath(app, visit, ['/']);
+
+    for (const [tab, field] of [
+      ['Log', 'Search your log'],
+      ['Journal', 'Search your journal'],
+    ]) {
+      await app.tab(tab);
+      for (const words of ['zebra', 'the']) {
+        await app.type(field, words);
+        await visit(`${tab}, searched for ${words}`);
+      }
+    }
+    await everyTap(app, visit, [/\d:\d\d/, 'Edit']);
   },
 
   async 'purchases and trouble'(app, visit) {

@@ -1,8 +1,16 @@
 import { type AttemptActions, attemptActions } from './actions/attempt-actions';
 import { type BackupActions, backupActions } from './actions/backup-actions';
+import {
+  type CheckInActions,
+  checkInActions,
+} from './actions/check-in-actions';
 import { type DataActions, dataActions } from './actions/data-actions';
 import { type EntryActions, entryActions } from './actions/entry-actions';
 import { type InboxActions, inboxActions } from './actions/inbox-actions';
+import {
+  type PredictionActions,
+  predictionActions,
+} from './actions/prediction-actions';
 import {
   type PurchaseActions,
   purchaseActions,
@@ -18,9 +26,11 @@ import { type Core, createCore } from './core';
 /** An action that returns a boolean tells whether its change was stored. */
 export type Actions = AttemptActions &
   BackupActions &
+  CheckInActions &
   DataActions &
   EntryActions &
   InboxActions &
+  PredictionActions &
   PurchaseActions &
   QuestActions &
   SettingsActions &
@@ -36,9 +46,11 @@ export function createAppStore(services: Core['services']): AppStore {
   const actions: Actions = {
     ...attemptActions(core),
     ...backupActions(core),
+    ...checkInActions(core),
     ...dataActions(core),
     ...entryActions(core),
     ...inboxActions(core),
+    ...predictionActions(core),
     ...purchaseActions(core),
     ...questActions(core),
     ...settingsActions(core),

@@ -1,7 +1,13 @@
 export { DeadEndScreen, NotFoundScreen } from './dead-end-screen';
 export { AboveTabBar } from './frame';
 export { ListScreen } from './list-screen';
-export { goBack, goToToday, pathTo, pathToEdit } from './navigation';
+export {
+  goBack,
+  goToToday,
+  pathTo,
+  pathToCheckIn,
+  pathToEdit,
+} from './navigation';
 export { Reveal, Screen } from './screen';
 export { SectionedScreen } from './sectioned-screen';
 export { TabTitle } from './tab-title';

@@ -3,6 +3,7 @@ import { type Href, router } from 'expo-router';
 type Kind =
   | 'attempt'
   | 'day'
+  | 'history'
   | 'journal'
   | 'journey'
   | 'logged'
@@ -17,6 +18,11 @@ export const pathTo = (kind: Kind, id: string): Href => ({
 
 export const pathToEdit = (attemptId: string): Href => ({
   pathname: '/logged/[id]/edit',
+  params: { id: attemptId },
+});
+
+export const pathToCheckIn = (attemptId: string): Href => ({
+  pathname: '/check-in',
   params: { id: attemptId },
 });
 

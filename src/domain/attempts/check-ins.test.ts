@@ -18,19 +18,47 @@ it.each([
   expect(checkInStatusOn(app.journal, app.state.today)(attempt)).toBe(status);
 });
 
-it('takes the newest first, and one check-in an attempt', () => {
+it('takes the newest day first, then the highest fear', () => {
+  const app = testApp();
+  const log = (date, fearLevel) =>
+    app.log(QUEST.boldness2, { date, fearLevel });
+  const [old, high, low] = [
+    log('2027-01-20', 10),
+    log('2027-01-21', 8),
+    log('2027-01-21', 2),
+  ];
+  app.visit('2027-01-22T09:00Z');
+  expect(banner(app)).toEqual([high, low, old]);
+});
+
+it('hides the banner until tomorrow after one save, and a second save corrects the first', () => {
   const app = testApp();
   const [older, newer] = [app.log(), app.log()];
   app.visit('2027-01-22T09:00Z');
-  expect(banner(app)).toEqual([newer, older]);
-
   app.actions.checkIn(newer.id, { rating: 1, text: 'Fine' });
-  app.actions.checkIn(newer.id, { rating: 9, text: 'Again' });
+  expect(banner(app)).toEqual([]);
+
+  app.visit('2027-01-23T09:00Z');
+  app.actions.checkIn(newer.id, { rating: 9, text: 'Not fine' });
   expect(banner(app)).toEqual([older]);
   expect(app.journal.checkIns.rows()).toMatchObject([
-    { rating: 1, text: 'Fine' },
+    { rating: 9, text: 'Not fine', createdAt: '2027-01-22T09:00:00.000Z' },
   ]);
   expect(checkInStatusOn(app.journal, '2027-06-01')(newer)).toBe('done');
+});
+
+it.each([
+  ['18:8 19:10 20:8', true],
+  ['17:1 18:8 19:10 20:8', true],
+  ['18:8 20:10 20:8', false],
+  ['17:9 18:9 19:7 20:9', false],
+])('after the days and ratings %s, has mentioned support: %s', (run, told) => {
+  const app = testApp();
+  for (const [day, rating] of run.split(' ').map((each) => each.split(':'))) {
+    const { id } = app.log(QUEST.boldness2, { date: `2027-01-${day}` });
+    app.actions.checkIn(id, { rating: Number(rating), text: '' });
+  }
+  expect(app.journal.settings.toldOfSupport).toBe(told);
 });
 
 it('raises the banner for an attempt just logged for yesterday only at the next open', () => {

@@ -21,16 +21,3 @@ export function recentlyIncomplete({
   const tooOld = shiftDays(today, -DAYS_ON_TODAY);
   return incompleteAttempts(journal).filter((each) => each.date > tooOld);
 }
-
-/** The phone's attempt at the same quest on the same day, which this one may repeat. */
-export function doubleOf(
-  journal: Journal,
-  attempt: Attempt
-): Attempt | undefined {
-  if (!attempt.needsCompletion) return undefined;
-  return journal.attempts
-    .range(attempt.date)
-    .findLast(
-      (other) => other.source === 'phone' && other.questId === attempt.questId
-    );
-}

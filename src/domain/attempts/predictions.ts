@@ -71,3 +71,23 @@ export function goIn(
   });
   return setCurrent({ ...journal, predictions }, quest.id, at);
 }
+
+/** The day and time of going in stay as they were. */
+export const correctPrediction = (
+  journal: Journal,
+  prediction: Prediction,
+  { fearText, fearLevel }: FearForm
+): Journal => ({
+  ...journal,
+  predictions: journal.predictions.put({ ...prediction, fearText, fearLevel }),
+});
+
+/** An open prediction follows an edit of its quest. A saved attempt does not. */
+export function followQuest(journal: Journal, quest: Quest): Journal {
+  const open = openPrediction(journal, quest.id);
+  if (!open) return journal;
+  return {
+    ...journal,
+    predictions: journal.predictions.put({ ...open, ...factsOf(quest) }),
+  };
+}

@@ -7,6 +7,9 @@ export type RatedAttempt = Attempt & {
   actualDiscomfort: number;
 };
 
+/** From here up, a rating says that it is still hard. */
+export const HARD_RATING = 7;
+
 export const happened = (attempt: Pick<Attempt, 'outcome'>): boolean =>
   attempt.outcome !== 'didnt_happen';
 
@@ -30,18 +33,6 @@ export const findAttempt = (
   id === null
     ? undefined
     : journal.attempts.findLast((attempt) => attempt.id === id);
-
-/** Oldest first. */
-export const attemptsAtQuest = (journal: Journal, questId: string): Attempt[] =>
-  journal.attempts.latest((attempt) => attempt.questId === questId).reverse();
-
-export const lastFear = (
-  journal: Journal,
-  questId: string
-): string | undefined =>
-  journal.attempts.findLast(
-    (attempt) => attempt.questId === questId && attempt.fearText !== ''
-  )?.fearText;
 
 /** Whether the ask was really made on that day. */
 export const triedOn = (

@@ -1,6 +1,8 @@
-import { form } from '@test/test-app';
+import { form as undated } from '@test/test-app';
 
 import { attemptForm, checkInForm, questForm } from './forms';
+
+const form = (fields) => undated({ date: '2027-01-21', ...fields });
 
 const faults = (schema, values) =>
   Object.fromEntries(
@@ -24,12 +26,14 @@ it('names every missing field of an attempt at once', () => {
     fearText: ' \n',
     fearLevel: null,
     outcome: null,
+    date: null,
     actualDiscomfort: null,
   });
   expect(faults(attemptForm, blank)).toEqual({
     fearText: 'Say what you fear, in a few words.',
     fearLevel: 'Choose a number from 0 to 10.',
     outcome: 'Choose an outcome.',
+    date: 'Choose the day.',
     actualDiscomfort: 'Choose how uncomfortable it was.',
   });
 });

@@ -4,7 +4,25 @@ import { field } from './fields';
 
 const text = field.text.trim();
 
+export const questForm = z.object({
+  title: field.title.trim(),
+  instructions: field.instructions.trim(),
+  category: field.category,
+  stat: field.stat,
+  difficulty: field.difficulty,
+});
+
+const askForm = z.object({
+  title: questForm.shape.title,
+  /** Null until the person changes it. */
+  kind: questForm
+    .pick({ category: true, stat: true, difficulty: true })
+    .nullable(),
+});
+
 export const fearForm = z.object({
+  /** Only for an ask of the person's own, which has no quest yet. */
+  ask: askForm.optional(),
   fearText: field.fear.trim().min(1, 'Say what you fear, in a few words.'),
   fearLevel: field.rating.nullable().pipe(field.rating),
 });
@@ -16,8 +34,9 @@ export const attemptForm = fearForm
     actualDiscomfort: field.rating.nullable(),
     actualText: text,
     note: text,
-    /** Null until the person chooses a day. */
-    date: field.date.nullable(),
+    date: field.date.nullable().pipe(z.string('Choose the day.')),
+    /** The day on which the outcome was first chosen. */
+    answeredOn: field.date.nullable(),
   })
   .refine(
     (form) => form.outcome === 'didnt_happen' || form.actualDiscomfort !== null,
@@ -34,18 +53,13 @@ export const checkInForm = z.object({
   text,
 });
 
-export const questForm = z.object({
-  title: field.title.trim(),
-  instructions: field.instructions.trim(),
-  category: field.category,
-  stat: field.stat,
-  difficulty: field.difficulty,
-});
-
 export const rehearsalForm = z.object({
   script: text.min(1, "Write a line you'd like to say."),
   checklist: field.checklist,
 });
+
+/** Emptying a saved script removes it. */
+export const savedRehearsalForm = rehearsalForm.extend({ script: text });
 
 export const entryForm = z
   .object({ body: text, mood: field.mood.nullable() })
@@ -55,7 +69,8 @@ export const entryForm = z
   });
 
 export type FearForm = z.output<typeof fearForm>;
-export type AttemptForm = z.output<typeof attemptForm>;
+export type Ask = z.output<typeof askForm>;
+export type AttemptForm = Omit<z.output<typeof attemptForm>, 'answeredOn'>;
 export type AttemptFormInput = z.input<typeof attemptForm>;
 export type CheckInForm = z.output<typeof checkInForm>;
 export type QuestForm = z.output<typeof questForm>;
@@ -64,6 +79,7 @@ export type EntryForm = z.output<typeof entryForm>;
 
 /** The fields of each form that keeps a draft. */
 export type DraftFields = {
+  ask: AttemptFormInput;
   attempt: AttemptFormInput;
   'attempt-edit': AttemptFormInput;
   'check-in': z.input<typeof checkInForm>;

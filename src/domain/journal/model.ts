@@ -58,6 +58,8 @@ export type BundledQuest = Omit<CustomQuest, 'source'> & {
 
 export type Quest = BundledQuest | CustomQuest;
 
+export type QuestKind = Pick<Quest, 'category' | 'stat' | 'difficulty'>;
+
 export type Journey = {
   id: string;
   title: string;

@@ -42,7 +42,8 @@ export const deviceSchema = z.object({
       date: field.date,
       difficulty: field.difficulty,
       questIds: z.array(field.id),
-      madeAt: orNull(field.instant),
+      /** The attempts logged since the list was made. */
+      loggedIds: z.array(field.id).default([]),
     })
   ),
   checkInPutOffOn: orNull(field.date),

@@ -64,6 +64,12 @@ const BUNDLED_BY_ID = new Map(BUNDLED_QUESTS.map((each) => [each.id, each]));
 export const isBundled = (questId: string): boolean =>
   BUNDLED_BY_ID.has(questId);
 
+export const findBundled = (questId: string): BundledQuest | undefined =>
+  BUNDLED_BY_ID.get(questId);
+
+export const isLifeEvent = (quest: Quest): boolean =>
+  quest.source !== 'custom' && quest.lifeEvent;
+
 export const questsFrom = (source: Quest['source']): Quest[] =>
   BUNDLED_QUESTS.filter((quest) => quest.source === source).sort(
     (a, b) => a.difficulty - b.difficulty
@@ -74,7 +80,7 @@ export const findJourney = (id: string | null): Journey | undefined =>
 
 /** Finds locked and deleted quests too. */
 export const findQuest = (journal: Journal, id: string): Quest | undefined =>
-  BUNDLED_BY_ID.get(id) ?? journal.quests.get(id);
+  findBundled(id) ?? journal.quests.get(id);
 
 export const isLocked = (
   { source }: Quest,

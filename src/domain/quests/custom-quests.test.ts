@@ -52,3 +52,26 @@ it('offers Rehearse at difficulty 1, and never a locked quest', () => {
     difficulty: 1,
   });
 });
+
+it('passes over a copy that is no longer easier', () => {
+  const app = testApp();
+  app.createQuest(
+    'copy',
+    { difficulty: 3 },
+    app.createQuest('larger', { difficulty: 4 })
+  );
+  const lowered = app.createQuest('larger', { difficulty: 2 });
+  expect(smallerThan(app.state, lowered)).toEqual({
+    kind: 'copy',
+    difficulty: 1,
+  });
+});
+
+it('exports only the title of a deleted quest', async () => {
+  const app = testApp();
+  const quest = app.createQuest('own', { instructions: 'Secret plan' });
+  app.actions.rehearse('own', { script: 'Secret script', checklist: [] });
+  app.actions.rehearse('own', { script: 'Secret second try', checklist: [] });
+  app.actions.deleteQuest(quest);
+  expect((await app.exported()).match(/Ask Sam|Secret/g)).toEqual(['Ask Sam']);
+});

@@ -1,3 +1,4 @@
+import { followQuest } from '../attempts/predictions';
 import { type Instant } from '../calendar/dates';
 import { type QuestForm } from '../journal/forms';
 import { type Journal, type JournalState } from '../journal/journal';
@@ -9,6 +10,8 @@ import {
 } from '../journal/model';
 import { availableQuest, ownQuests } from './catalog';
 import { clearCurrent, setCurrent } from './current-quest';
+import { setHidden } from './hidden-quests';
+import { copyRehearsal, removeRehearsals } from './rehearsals';
 
 export type Smaller =
   | { kind: 'quest'; quest: Quest }
@@ -48,7 +51,7 @@ export function saveQuest(
   { id, form, larger }: { id: string; form: QuestForm; larger?: Quest },
   at: Instant
 ): Journal {
-  const quests = journal.quests.put({
+  const quest: CustomQuest = {
     id,
     source: 'custom',
     opener: larger?.opener ?? null,
@@ -61,18 +64,30 @@ export function saveQuest(
     deletedAt: null,
     ...journal.quests.get(id),
     ...form,
-  });
-  const saved = { ...journal, quests };
+  };
+  const saved = { ...journal, quests: journal.quests.put(quest) };
   return larger
-    ? stepDown(saved, { largerId: larger.id, smallerId: id }, at)
-    : saved;
+    ? stepDown(
+        copyRehearsal(saved, quest),
+        { largerId: larger.id, smallerId: id },
+        at
+      )
+    : followQuest(saved, quest);
 }
 
+/** Of its words only the title stays, for the attempts that name it. */
 export function deleteQuest(
   journal: Journal,
   quest: CustomQuest,
   at: Instant
 ): Journal {
-  const quests = journal.quests.put({ ...quest, deletedAt: at });
-  return clearCurrent({ ...journal, quests }, quest.id);
+  const quests = journal.quests.put({
+    ...quest,
+    instructions: '',
+    opener: null,
+    commonFears: [],
+    deletedAt: at,
+  });
+  const emptied = removeRehearsals({ ...journal, quests }, quest.id);
+  return clearCurrent(setHidden(emptied, quest.id, false), quest.id);
 }

@@ -60,12 +60,3 @@ export function journeyProgress(
 
 export const allJourneyProgress = (journal: Journal): JourneyProgress[] =>
   JOURNEYS.map((journey) => journeyProgress(journal, journey));
-
-/** Each journey's next step: the one most recently advanced, then all in file order. */
-export function nextSteps(journal: Journal): string[] {
-  const all = allJourneyProgress(journal);
-  const recent = all.reduce((best, each) =>
-    (each.advancedAt ?? '') > (best.advancedAt ?? '') ? each : best
-  );
-  return [recent, ...all].flatMap((each) => each.nextId ?? []);
-}

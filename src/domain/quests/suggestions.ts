@@ -1,58 +1,57 @@
 import { type LocalDate, shiftDays } from '../calendar/dates';
+import { triesAtQuest } from '../evidence/quest-history';
 import {
   type Journal,
   type JournalState,
   type Moment,
   withDevice,
 } from '../journal/journal';
-import { isLocked, listedQuests } from './catalog';
+import { type Attempt, type Quest } from '../journal/model';
+import { availableQuest, isLocked, listedQuests } from './catalog';
 import { clearCurrent } from './current-quest';
-import { nextSteps } from './journeys';
+import { dailyDraw } from './daily-draw';
+import { isHidden, isWanted } from './hidden-quests';
+import { nextStepIds } from './next-on-journeys';
 
 const SLOTS = 3;
+const DAYS_AWAY = 7;
 
-/** FNV-1a, then MurmurHash3's finaliser, so that neighbouring dates rank quests unalike. */
-function hash(text: string): number {
-  let value = 0x811c9dc5;
-  for (let i = 0; i < text.length; i++) {
-    value = Math.imul(value ^ text.charCodeAt(i), 0x01000193);
-  }
-  value = Math.imul(value ^ (value >>> 16), 0x85ebca6b);
-  value = Math.imul(value ^ (value >>> 13), 0xc2b2ae35);
-  return (value ^ (value >>> 16)) >>> 0;
-}
-
-const skippedOn = (journal: Journal, date: LocalDate): string[] =>
+export const skippedOn = (journal: Journal, date: LocalDate): string[] =>
   journal.skips.range(date).map((skip) => skip.questId);
 
-function candidateIds({ journal, today, packs }: JournalState): string[] {
+/** Whether a quest is open, within one of the difficulty and not skipped today. */
+function withinReach({
+  journal,
+  today,
+  packs,
+}: JournalState): (quest: Quest) => boolean {
   const skipped = skippedOn(journal, today);
-  return listedQuests(journal)
-    .filter(
-      (quest) =>
-        Math.abs(quest.difficulty - journal.settings.difficulty) <= 1 &&
-        !isLocked(quest, packs) &&
-        !skipped.includes(quest.id)
-    )
-    .map((quest) => quest.id);
+  return (quest) =>
+    Math.abs(quest.difficulty - journal.settings.difficulty) <= 1 &&
+    !isLocked(quest, packs) &&
+    !skipped.includes(quest.id);
 }
 
-/** Skipped yesterday, but not two days running. */
-function returningIds(
-  { journal, today }: JournalState,
-  candidates: string[]
-): string[] {
-  const dayBefore = skippedOn(journal, shiftDays(today, -2));
-  return skippedOn(journal, shiftDays(today, -1)).filter(
-    (id) => candidates.includes(id) && !dayBefore.includes(id)
+const questsWithinReach = (state: JournalState): Quest[] =>
+  listedQuests(state.journal).filter(withinReach(state));
+
+function isCandidate(state: JournalState, id: string | undefined): boolean {
+  const quest = availableQuest(state, id ?? null);
+  return (
+    quest !== undefined &&
+    withinReach(state)(quest) &&
+    isWanted(state.journal, quest)
   );
 }
 
-const ranked = (ids: string[], date: LocalDate): string[] =>
-  ids
-    .map((id) => ({ id, rank: hash(`${date} ${id}`) }))
-    .sort((a, b) => a.rank - b.rank)
-    .map(({ id }) => id);
+/** Skipped yesterday, but not two days running. */
+function returningIds(state: JournalState): string[] {
+  const { journal, today } = state;
+  const dayBefore = skippedOn(journal, shiftDays(today, -2));
+  return skippedOn(journal, shiftDays(today, -1)).filter(
+    (id) => isCandidate(state, id) && !dayBefore.includes(id)
+  );
+}
 
 /**
  * Brings the day's list up to date: anew for another day or difficulty, and
@@ -64,30 +63,39 @@ export function planDay(state: JournalState): Journal {
   const { difficulty, onboarded } = journal.settings;
   if (!onboarded) return journal;
 
-  const list = journal.device.dayList;
-  const fixed =
-    list?.date === today && list.difficulty === difficulty
-      ? list.questIds
-      : undefined;
-  const candidates = candidateIds(state);
+  const last = journal.device.dayList;
+  const list = last?.date === today ? last : undefined;
+  const fixed = list?.difficulty === difficulty ? list.questIds : undefined;
   const slots = Array.from({ length: SLOTS }, (_, slot) =>
-    candidates.find((id) => id === fixed?.[slot])
+    isCandidate(state, fixed?.[slot]) ? fixed?.[slot] : undefined
   );
   if (!slots.includes(undefined)) return journal;
 
+  const steps = nextStepIds(state).filter((id) => isCandidate(state, id));
   const queue = [
-    ...returningIds(state, candidates),
-    ...ranked(candidates, today),
+    ...returningIds(state),
+    ...dailyDraw(
+      state,
+      questsWithinReach(state).filter((quest) => isWanted(journal, quest))
+    ),
   ];
   for (let slot = 0; slot < SLOTS; slot++) {
-    slots[slot] ??= [...(slot === 0 ? nextSteps(journal) : []), ...queue].find(
-      (id) => candidates.includes(id) && !slots.includes(id)
+    slots[slot] ??= [...(slot === 0 ? steps : []), ...queue].find(
+      (id) => !slots.includes(id)
     );
   }
   const questIds = slots.filter((id) => id !== undefined);
   if (questIds.join() === fixed?.join()) return journal;
   return withDevice(journal, {
-    dayList: { date: today, difficulty, questIds, madeAt: null },
+    dayList: {
+      date: today,
+      difficulty,
+      questIds,
+      loggedIds: list?.loggedIds ?? [],
+    },
+    // A list is made on each day that the app is opened, so the last one dates the last visit.
+    ...(last &&
+      last.date <= shiftDays(today, -DAYS_AWAY) && { welcomeBackOn: today }),
   });
 }
 
@@ -96,9 +104,44 @@ export const suggestedIds = (journal: Journal): string[] =>
 
 /** Quests skipped yesterday for which today's list had no room. */
 export const overflowIds = (state: JournalState): string[] =>
-  returningIds(state, candidateIds(state)).filter(
-    (id) => !suggestedIds(state.journal).includes(id)
+  returningIds(state).filter((id) => !suggestedIds(state.journal).includes(id));
+
+/** Has the day's list tick the attempt's quest, whichever day the attempt counts for. */
+export function noteOnDayList(journal: Journal, { id }: Attempt): Journal {
+  const list = journal.device.dayList;
+  return list
+    ? withDevice(journal, {
+        dayList: { ...list, loggedIds: [...list.loggedIds, id] },
+      })
+    : journal;
+}
+
+/** The try that ticks a suggestion: one for today, or one logged since the list was made. */
+export function tickingTry(
+  { journal, today }: JournalState,
+  questId: string
+): Attempt | undefined {
+  const loggedIds = journal.device.dayList?.loggedIds ?? [];
+  return triesAtQuest(journal, questId).findLast(
+    ({ id, date }) => date === today || loggedIds.includes(id)
   );
+}
+
+/** Why there is nothing to suggest, and what would bring something back. */
+export function whyNoSuggestions(state: JournalState): string {
+  const { journal } = state;
+  const leftOut = questsWithinReach(state);
+  return [
+    leftOut.some((quest) => !journal.settings.areas.includes(quest.category))
+      ? "There's nothing left in your areas at this difficulty today. Try another difficulty, or turn on another area."
+      : "There's nothing left at this difficulty today. Try another, or call it a day.",
+    ...(leftOut.some((quest) => isHidden(journal, quest.id))
+      ? [
+          'Hidden quests are still in the Library: open one and tap “Suggest this again”.',
+        ]
+      : []),
+  ].join(' ');
+}
 
 export function skipQuest(
   journal: Journal,

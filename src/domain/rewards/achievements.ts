@@ -14,6 +14,8 @@ export type AchievementRule = {
   id: string;
   title: string;
   how: string;
+  /** The same, once it is earned. */
+  done: string;
   isEarned: Test;
 };
 
@@ -46,24 +48,28 @@ export const ACHIEVEMENTS: readonly AchievementRule[] = [
     id: 'first-attempt',
     title: 'A beginning',
     how: 'Log your first attempt.',
+    done: 'You logged your first attempt.',
     isEarned: (journal) => journal.attempts.size > 0,
   },
   {
     id: 'first-no',
     title: 'Still standing',
     how: 'Hear your first no.',
+    done: 'You heard your first no.',
     isEarned: everTried((attempt) => attempt.outcome === 'no'),
   },
   {
     id: 'first-yes',
     title: 'Worth asking',
     how: 'Hear your first yes.',
+    done: 'You heard your first yes.',
     isEarned: everTried((attempt) => attempt.outcome === 'yes'),
   },
   {
     id: 'high-fear',
     title: 'Did it scared',
     how: 'Try something you fear at 8 or more.',
+    done: 'You tried something you feared at 8 or more.',
     isEarned: everTried(
       ({ fearLevel }) => fearLevel !== null && fearLevel >= 8
     ),
@@ -72,30 +78,35 @@ export const ACHIEVEMENTS: readonly AchievementRule[] = [
     id: 'three-repeats',
     title: 'Familiar ground',
     how: 'Try the same quest three times.',
+    done: 'You tried the same quest three times.',
     isEarned: repeatedThreeTimes,
   },
   {
     id: 'own-quest',
     title: 'In your own words',
     how: 'Try a quest that you wrote.',
+    done: 'You tried a quest that you wrote.',
     isEarned: everTried((attempt) => !isBundled(attempt.questId)),
   },
   {
     id: 'ten-false-alarms',
     title: 'False alarms',
     how: "Log ten fears that didn't come true.",
+    done: "You logged ten fears that didn't come true.",
     isEarned: tenFalseAlarms,
   },
   {
     id: 'ten-stamps',
     title: 'Ten stamps',
     how: 'Practise on any ten days.',
+    done: 'You practised on ten days.',
     isEarned: (journal) => journal.stamps.size >= 10,
   },
   {
     id: 'journey-completed',
     title: 'The whole way',
     how: 'Finish every step of a journey.',
+    done: 'You finished every step of a journey.',
     isEarned: (journal) =>
       allJourneyProgress(journal).some((each) => each.nextId === undefined),
   },
@@ -103,18 +114,21 @@ export const ACHIEVEMENTS: readonly AchievementRule[] = [
     id: 'difficulty-five',
     title: 'The big one',
     how: 'Try a quest at difficulty 5.',
+    done: 'You tried a quest at difficulty 5.',
     isEarned: everTried((attempt) => attempt.difficulty === 5),
   },
   {
     id: 'all-stats-100',
     title: 'All-round courage',
     how: 'Reach 100 XP in all five stats.',
+    done: 'You reached 100 XP in all five stats.',
     isEarned: (journal) => statTotals(journal).every(({ xp }) => xp >= 100),
   },
   {
     id: 'fifty-stamps',
     title: 'Fifty stamps',
     how: 'Practise on any fifty days.',
+    done: 'You practised on fifty days.',
     isEarned: (journal) => journal.stamps.size >= 50,
   },
 ];

@@ -4,7 +4,7 @@ import {
   type Difficulty,
   type Mood,
   type Outcome,
-  type Quest,
+  type QuestKind,
   type Stat,
   type Verdict,
 } from '../journal/model';
@@ -32,7 +32,11 @@ export const OUTCOME_LABELS: Record<Outcome, string> = {
 };
 
 export const OUTCOME_HINT =
-  'What was their answer? Yes also means they accepted it';
+  "How did they answer? If you weren't asking for anything, choose Yes if they took it well.";
+
+export const OWN_ASK_LABEL = 'An ask of your own';
+
+export const FEAR_FIRST_HINT = 'First write your fear. Then go and try it.';
 
 export const INCOMPLETE_LABEL = 'complete on phone';
 
@@ -78,8 +82,11 @@ export const PRODUCT_BLURBS: Record<ProductId, string> = {
   bundle: 'Dating, Career and Everyday Boldness together.',
 };
 
-export const describeQuest = ({ category, stat }: Quest): string =>
+export const describeArea = ({ category, stat }: QuestKind): string =>
   `${CATEGORY_LABELS[category]} · ${STAT_LABELS[stat]}`;
+
+export const describeQuest = (quest: QuestKind): string =>
+  `${describeArea(quest)} · Difficulty ${quest.difficulty}`;
 
 export const formatNumber = (value: number): string =>
   String(value).replace(/\B(?=(\d{3})+$)/g, ',');
@@ -89,3 +96,6 @@ export const plural = (
   one: string,
   many: string = `${one}s`
 ): string => `${formatNumber(count)} ${count === 1 ? one : many}`;
+
+export const times = (count: number): string =>
+  count === 1 ? 'once' : count === 2 ? 'twice' : plural(count, 'time');

@@ -8,6 +8,9 @@ import { type AttemptAnswers } from '@/domain/journal/model';
 export type AttemptDraft = DraftForm<AttemptFormInput, AttemptForm>;
 export type AttemptFormApi = AttemptDraft['form'];
 
+/** An ask of the person's own has no `questId`. */
+export type FormPart = { form: AttemptFormApi; questId?: string };
+
 /** The form filled with what is known so far. No rating is ever preselected. */
 export const formFrom = (
   known: Partial<AttemptAnswers> = {}
@@ -20,4 +23,5 @@ export const formFrom = (
   actualText: known.actualText ?? '',
   note: '',
   date: null,
+  answeredOn: null,
 });

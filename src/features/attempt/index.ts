@@ -1,2 +1,3 @@
+export { AskScreen } from './screens/ask-screen';
 export { AttemptScreen } from './screens/attempt-screen';
 export { EditAttemptScreen } from './screens/edit-attempt-screen';

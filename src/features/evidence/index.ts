@@ -1,7 +1,9 @@
 export { AttemptRow } from './components/attempt-row';
 export { DoubleNotice } from './components/double-notice';
+export { EvidenceCard } from './components/evidence-card';
 export { GapBars } from './components/gap-bars';
 export { IncompleteRow } from './components/incomplete-row';
 export { Quote } from './components/quote';
 export { AttemptDetailScreen } from './screens/attempt-detail-screen';
 export { LogScreen } from './screens/log-screen';
+export { useDescribeLogging } from './use-describe-logging';

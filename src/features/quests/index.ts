@@ -1,10 +1,13 @@
 export { DifficultyMark } from './components/difficulty-mark';
 export { DifficultyPicker } from './components/difficulty-picker';
+export { KindFields } from './components/kind-fields';
 export { LockScreenNotice } from './components/lock-screen-notice';
+export { OwnAskButton } from './components/own-ask-button';
 export { QuestGate } from './components/quest-gate';
 export { QuestRow } from './components/quest-row';
 export { RetryNotice } from './components/retry-notice';
 export { ScriptCard } from './components/script-card';
+export { SmallerOffer } from './components/smaller-offer';
 export { useMakeSmaller } from './hooks/use-make-smaller';
 export { JourneyScreen } from './screens/journey-screen';
 export { PackScreen } from './screens/pack-screen';

@@ -1,73 +1,64 @@
+import { daysToMoveTo } from '@/domain/attempts/attempt-days';
 import {
   deleteAttempt,
   editAttempt,
   logAttempt,
-  removeDoubleAttempt,
 } from '@/domain/attempts/attempts';
-import { checkIn } from '@/domain/attempts/check-ins';
-import { closePrediction, goIn } from '@/domain/attempts/predictions';
+import { type Double, keepBoth, mergeDouble } from '@/domain/attempts/doubles';
 import { findAttempt } from '@/domain/evidence/evidence';
-import {
-  type AttemptForm,
-  type CheckInForm,
-  type FearForm,
-} from '@/domain/journal/forms';
-import { withDevice } from '@/domain/journal/journal';
-import {
-  type Attempt,
-  type Quest,
-  type QuestFacts,
-} from '@/domain/journal/model';
+import { type Ask, type AttemptForm } from '@/domain/journal/forms';
+import { type Journal, type Moment } from '@/domain/journal/journal';
+import { type Attempt, type QuestFacts } from '@/domain/journal/model';
+import { factsOf } from '@/domain/quests/catalog';
+import { saveAsk } from '@/domain/quests/own-asks';
 import { rewardFor } from '@/domain/rewards/reward';
 
 import { type Core } from '../core';
 
+/** What the person has said of a watch or shortcut tap that the form may repeat. */
+export type TapAnswer = { tap: Attempt; isSame: boolean };
+
 export type AttemptActions = {
-  goIn(quest: Quest, fear: FearForm): boolean;
-  discardPrediction(questId: string): boolean;
-  logAttempt(facts: QuestFacts, form: AttemptForm): boolean;
+  logAttempt(
+    about: QuestFacts | Ask,
+    form: AttemptForm,
+    answer?: TapAnswer
+  ): boolean;
   editAttempt(attempt: Attempt, form: AttemptForm): boolean;
   deleteAttempt(attempt: Attempt): boolean;
-  removeDoubleAttempt(attempt: Attempt): boolean;
-  checkIn(attemptId: string, form: CheckInForm): boolean;
-  putOffCheckIn(): boolean;
+  mergeDouble(double: Double): boolean;
+  keepBoth(double: Double): boolean;
 };
+
+function withQuest(
+  journal: Journal,
+  about: QuestFacts | Ask,
+  moment: Moment
+): [Journal, QuestFacts] {
+  if ('questId' in about) return [journal, about];
+  const saved = saveAsk(journal, about, moment);
+  return [saved.journal, factsOf(saved.quest)];
+}
 
 export function attemptActions(core: Core): AttemptActions {
   const { commit, drafts, services, state } = core;
 
-  const removeBy =
-    (remove: typeof deleteAttempt) =>
-    (attempt: Attempt): boolean => {
-      if (!commit((journal) => remove(journal, attempt))) return false;
-      drafts.remove(`attempt-edit/${attempt.id}`, `check-in/${attempt.id}`);
-      return true;
-    };
+  const removeDrafts = ({ id }: Attempt): void =>
+    drafts.remove(`attempt-edit/${id}`, `check-in/${id}`);
 
   return {
-    goIn(quest, fear) {
-      if (!commit((journal, moment) => goIn(journal, { quest, fear }, moment)))
-        return false;
-      // The fear is stored now. Whatever was typed for afterwards stays a draft.
-      const key = `attempt/${quest.id}` as const;
-      const { fearText, fearLevel, ...afterwards } = drafts.read(key) ?? {};
-      drafts.write(key, afterwards);
-      return true;
-    },
-
-    discardPrediction(questId) {
-      if (!commit((journal) => closePrediction(journal, questId))) return false;
-      drafts.remove(`attempt/${questId}`);
-      return true;
-    },
-
-    logAttempt(facts, form) {
+    logAttempt(about, form, answer) {
       const id = services.newId();
       const before = state.getState().journal;
-      const saved = commit((journal, moment) =>
-        logAttempt(journal, { id, facts, form }, moment)
-      );
+      const saved = commit((journal, moment) => {
+        const [ready, facts] = withQuest(journal, about, moment);
+        const logged = logAttempt(ready, { id, facts, form }, moment);
+        if (!answer) return logged;
+        const double = { tap: answer.tap, other: findAttempt(logged, id)! };
+        return (answer.isSame ? mergeDouble : keepBoth)(logged, double);
+      });
       if (!saved) return false;
+      if (answer?.isSame) removeDrafts(answer.tap);
       state.setState(({ journal, justLoggedIds }) => ({
         reward: rewardFor(findAttempt(journal, id)!, before, journal),
         justLoggedIds: [...justLoggedIds, id],
@@ -75,22 +66,36 @@ export function attemptActions(core: Core): AttemptActions {
       return true;
     },
 
-    editAttempt: (attempt, form) =>
-      commit((journal, moment) =>
-        editAttempt(journal, { attempt, form }, moment)
-      ),
+    editAttempt(attempt, form) {
+      const canMove = daysToMoveTo(state.getState(), attempt).includes(
+        form.date
+      );
+      const date = canMove ? form.date : attempt.date;
+      return commit((journal, moment) =>
+        editAttempt(journal, { attempt, form: { ...form, date } }, moment)
+      );
+    },
 
-    deleteAttempt: removeBy(deleteAttempt),
-    removeDoubleAttempt: removeBy(removeDoubleAttempt),
+    deleteAttempt(attempt) {
+      if (!commit((journal) => deleteAttempt(journal, attempt))) return false;
+      removeDrafts(attempt);
+      return true;
+    },
 
-    checkIn: (attemptId, form) =>
-      commit((journal, moment) =>
-        checkIn(journal, { attemptId, form }, moment)
-      ),
+    mergeDouble(double) {
+      if (!commit((journal) => mergeDouble(journal, double))) return false;
+      const { tap, other } = double;
+      if (other.needsCompletion) {
+        const key = `attempt-edit/${other.id}` as const;
+        drafts.write(key, {
+          ...drafts.read(`attempt-edit/${tap.id}`),
+          ...drafts.read(key),
+        });
+      }
+      removeDrafts(tap);
+      return true;
+    },
 
-    putOffCheckIn: () =>
-      commit((journal, { today }) =>
-        withDevice(journal, { checkInPutOffOn: today })
-      ),
+    keepBoth: (double) => commit((journal) => keepBoth(journal, double)),
   };
 }

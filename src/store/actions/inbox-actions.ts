@@ -19,18 +19,22 @@ export function inboxActions(core: Core): InboxActions {
   const { commit, drafts, state } = core;
   const { glance } = core.services;
 
+  /** What was typed for the quest goes to the form that completes its tap, unless it is about another attempt. */
+  function moveDraft({ id, questId, date: tappedOn }: InboxRecord): void {
+    const key = `attempt/${questId}` as const;
+    const { outcome, date, answeredOn, ...typed } = drafts.read(key) ?? {};
+    const isForAnotherDay =
+      outcome && (date ?? answeredOn ?? tappedOn) !== tappedOn;
+    if (isForAnotherDay || openPrediction(state.getState().journal, questId))
+      return;
+    if (drafts.write(`attempt-edit/${id}`, typed)) drafts.remove(key);
+  }
+
   function receive(record: InboxRecord): boolean {
-    const waiting = (): unknown =>
-      openPrediction(state.getState().journal, record.questId);
-    const before = waiting();
+    const { attempts } = state.getState().journal;
     if (!commit((journal, { at }) => receiveRecord(journal, record, at)))
       return false;
-    if (waiting() !== before) {
-      // The tap answered the prediction, so what was typed for it moves to the form that completes the tap.
-      const key = `attempt/${record.questId}` as const;
-      const { outcome, date, ...typed } = drafts.read(key) ?? {};
-      if (drafts.write(`attempt-edit/${record.id}`, typed)) drafts.remove(key);
-    }
+    if (state.getState().journal.attempts !== attempts) moveDraft(record);
     return true;
   }
 
@@ -38,7 +42,10 @@ export function inboxActions(core: Core): InboxActions {
   async function take({ name, text }: InboxFile): Promise<void> {
     const record = readInboxRecord(text);
     if (!record) return glance.setAside(name);
-    if (receive(record)) await glance.acknowledge(name);
+    if (receive(record)) return glance.acknowledge(name);
+    core.showError(
+      `The attempt from your ${record.source} is waiting, and will be added as soon as it can be saved. There's no need to log it again.`
+    );
   }
 
   return {

@@ -7,6 +7,7 @@ import {
   saveQuest,
   stepDown,
 } from '@/domain/quests/custom-quests';
+import { setHidden } from '@/domain/quests/hidden-quests';
 import { rehearse } from '@/domain/quests/rehearsals';
 import { skipQuest } from '@/domain/quests/suggestions';
 
@@ -16,6 +17,7 @@ export type QuestActions = {
   setCurrent(questId: string): boolean;
   clearCurrent(questId: string): boolean;
   skipQuest(questId: string): boolean;
+  setHidden(questId: string, hidden: boolean): boolean;
   stepDown(largerId: string, smallerId: string): boolean;
   rehearse(questId: string, form: RehearsalForm): boolean;
   saveQuest(id: string, form: QuestForm, larger?: Quest): boolean;
@@ -33,6 +35,9 @@ export function questActions(core: Core): QuestActions {
 
     skipQuest: (questId) =>
       commit((journal, moment) => skipQuest(journal, questId, moment)),
+
+    setHidden: (questId, hidden) =>
+      commit((journal) => setHidden(journal, questId, hidden)),
 
     stepDown: (largerId, smallerId) =>
       commit((journal, { at }) =>

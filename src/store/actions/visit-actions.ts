@@ -1,7 +1,9 @@
+import { followClockBack } from '@/domain/journal/clock-set-back';
+
 import { type Core } from '../core';
 
 export type VisitActions = {
-  /** Takes up any change of date, zone or 12-hour setting. */
+  /** Takes up any change of time, zone or 12-hour setting. */
   followClock(): void;
   /** The app has come to the front. */
   beginVisit(): void;
@@ -23,7 +25,7 @@ export function visitActions(core: Core): VisitActions {
     }
     const wallClock = core.services.clock.wallClock();
     if (wallClock !== state.getState().wallClock) state.setState({ wallClock });
-    core.commitLater();
+    core.commitLater((journal, { at }) => followClockBack(journal, at));
   }
 
   return {

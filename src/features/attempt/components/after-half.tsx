@@ -1,74 +1,60 @@
 import { router } from 'expo-router';
-import { type ReactNode } from 'react';
-import { useController } from 'react-hook-form';
+import { type ReactNode, useState } from 'react';
 import { View } from 'react-native';
 
 import { DraftNotice } from '@/components/form';
 import { goBack, Screen } from '@/components/screen';
-import {
-  Button,
-  Card,
-  ConfirmButton,
-  Eyebrow,
-  Select,
-  Title,
-} from '@/components/ui';
-import { attemptDays } from '@/domain/attempts/attempts';
-import { nameDay } from '@/domain/calendar/dates';
+import { Card, ConfirmButton, IconButton, Title } from '@/components/ui';
+import { recentlyIncomplete } from '@/domain/attempts/incomplete';
 import { type Prediction, type QuestFacts } from '@/domain/journal/model';
 import { Quote } from '@/features/evidence';
-import { useActions, useToday } from '@/store/hooks';
+import { useActions, useAppState } from '@/store/hooks';
 
 import { type AttemptDraft } from '../attempt-form';
+import { useQuestId } from '../hooks/use-quest-id';
+import { NewAttemptBar } from './new-attempt-bar';
 import { NoteField } from './note-field';
 import { OutcomeFields } from './outcome-fields';
+import { TapQuestion } from './tap-question';
 
 type Props = {
-  facts: QuestFacts;
+  /** None for an ask of the person's own. */
+  facts?: QuestFacts;
   draft: AttemptDraft;
   prediction?: Prediction;
-  onBack?: () => void;
+  onEditFear: () => void;
 };
-
-function DayChoice({
-  draft,
-  prediction,
-}: Pick<Props, 'draft' | 'prediction'>): ReactNode {
-  const today = useToday();
-  const { field } = useController({
-    control: draft.form.control,
-    name: 'date',
-  });
-  const { days, day } = attemptDays(today, prediction, field.value);
-  return (
-    <Select
-      label="Count it for"
-      options={days.map((value) => ({ value, label: nameDay(value, today) }))}
-      value={day}
-      onChange={field.onChange}
-      className="shrink rounded-xl"
-    />
-  );
-}
 
 export function AfterHalf({
   facts,
   draft,
   prediction,
-  onBack,
+  onEditFear,
 }: Props): ReactNode {
   const { logAttempt, discardPrediction } = useActions();
-  const { fearText, fearLevel } = draft.form.getValues();
+  const { form } = draft;
+  const [{ ask, fearText, fearLevel }] = useState(() => form.getValues());
+  const questId = useQuestId(form, facts?.questId);
+  const tap = useAppState((state) =>
+    recentlyIncomplete(state).find(
+      (each) => each.questId === questId && !each.isSeparate
+    )
+  );
+  const [answered, setAnswered] = useState<{ id: string; isSame: boolean }>();
+  const answer =
+    tap && answered?.id === tap.id
+      ? { tap, isSame: answered.isSame }
+      : undefined;
   const save = (): void =>
     draft.submit(
-      (form) => logAttempt(facts, form),
+      (values) => logAttempt(facts ?? values.ask!, values, answer),
       () => router.replace('/celebration')
     );
 
   return (
     <Screen
-      back={facts.questTitle}
-      onBack={onBack}
+      back={facts?.questTitle ?? ask?.title}
+      onBack={prediction ? undefined : onEditFear}
       action={
         prediction && (
           <ConfirmButton
@@ -78,31 +64,41 @@ export function AfterHalf({
             question="Discard this prediction?"
             consequence="What you wrote here will be gone. If the moment never came, you can save it as “Didn't happen” instead."
             confirmLabel="Discard it"
-            onConfirm={() => discardPrediction(facts.questId) && goBack()}
+            onConfirm={() => discardPrediction(questId) && goBack()}
           />
         )
       }
       footer={
-        <View className="flex-row gap-3">
-          <DayChoice draft={draft} prediction={prediction} />
-          <Button label="Save" className="grow" onPress={save} />
-        </View>
+        <NewAttemptBar form={form} prediction={prediction} onSave={save} />
       }
     >
-      <View>
-        <Eyebrow tone="happened">After</Eyebrow>
-        <Title>How did it go?</Title>
-      </View>
-      <Card edge="feared" className="bg-quiet py-2.5">
-        <Quote
-          lead={`You feared, at ${fearLevel}:`}
-          words={fearText.trim()}
-          lines={4}
-        />
+      <Title>How did it go?</Title>
+      <Card
+        edge="feared"
+        className="flex-row items-start gap-0 bg-quiet py-0 pr-0"
+      >
+        <View className="flex-1 py-2.5">
+          <Quote
+            lead={`You feared, at ${fearLevel}:`}
+            words={fearText.trim()}
+          />
+        </View>
+        <IconButton name="edit-2" label="Edit the fear" onPress={onEditFear} />
       </Card>
+      {tap && (
+        <TapQuestion
+          tap={tap}
+          isSame={answer?.isSame ?? null}
+          onAnswer={(isSame) => {
+            setAnswered({ id: tap.id, isSame });
+            if (isSame) form.setValue('date', tap.date);
+            else if (answer?.isSame) form.setValue('date', null);
+          }}
+        />
+      )}
       <DraftNotice draft={draft} />
-      <OutcomeFields form={draft.form} />
-      <NoteField form={draft.form} />
+      <OutcomeFields form={form} />
+      <NoteField form={form} />
     </Screen>
   );
 }

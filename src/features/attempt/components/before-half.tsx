@@ -1,71 +1,62 @@
-import { type ReactNode, useEffect } from 'react';
-import { View } from 'react-native';
+import { type ReactNode } from 'react';
 
 import { DraftNotice } from '@/components/form';
 import { goToToday, Screen } from '@/components/screen';
-import { Button, Eyebrow, Title } from '@/components/ui';
-import { fearForm } from '@/domain/journal/forms';
+import { Button, Title } from '@/components/ui';
 import { type Quest } from '@/domain/journal/model';
+import { OWN_ASK_LABEL } from '@/domain/words/labels';
 import { RetryNotice, ScriptCard } from '@/features/quests';
 import { useActions } from '@/store/hooks';
 
-import { type AttemptDraft } from '../attempt-form';
-import { useFearChips } from '../hooks/use-fear-chips';
+import { type AttemptDraft, type FormPart } from '../attempt-form';
+import { useQuestId } from '../hooks/use-quest-id';
+import { useValidFear } from '../hooks/use-valid-fear';
+import { AskFields } from './ask-fields';
 import { FearFields } from './fear-fields';
+import { FormEvidence } from './form-evidence';
 
-const FIELDS = fearForm.keyof().options;
+function Retry({ form, questId }: FormPart): ReactNode {
+  return <RetryNotice questId={useQuestId(form, questId)} />;
+}
 
-type Props = { quest: Quest; draft: AttemptDraft; onAlreadyDone: () => void };
+type Props = {
+  /** None for an ask of the person's own. */
+  quest?: Quest;
+  draft: AttemptDraft;
+  onAlreadyDone: () => void;
+};
 
 export function BeforeHalf({ quest, draft, onAlreadyDone }: Props): ReactNode {
-  const { goIn } = useActions();
-  const { form } = draft;
+  const actions = useActions();
+  const validFear = useValidFear(draft.form);
+  const part = { form: draft.form, questId: quest?.id };
 
-  // The form rechecks by itself only after a submit, and this half makes none.
-  useEffect(
-    () =>
-      form.subscribe({
-        formState: { values: true },
-        callback({ name }) {
-          const field = FIELDS.find((each) => each === name);
-          if (field && form.getFieldState(field).invalid)
-            void form.trigger(field);
-        },
-      }),
-    [form]
-  );
-
-  const ifValid = (then: () => unknown) => async (): Promise<void> => {
-    if (await form.trigger(FIELDS, { shouldFocus: true })) then();
-  };
+  async function goIn(): Promise<void> {
+    const fear = await validFear();
+    if (fear && actions.goIn(quest ?? fear.ask!, fear)) goToToday();
+  }
 
   return (
     <Screen
-      back={quest.title}
+      back={quest?.title ?? 'Today'}
       footer={
         <>
-          <Button
-            label="I'm going in"
-            onPress={ifValid(
-              () => goIn(quest, fearForm.parse(form.getValues())) && goToToday()
-            )}
-          />
+          <Button label="I'm going in" onPress={goIn} />
           <Button
             variant="outline"
             label="I already did it"
-            onPress={ifValid(onAlreadyDone)}
+            onPress={async () => (await validFear()) && onAlreadyDone()}
           />
         </>
       }
     >
-      <View>
-        <Eyebrow tone="feared">Before</Eyebrow>
-        <Title>What do you fear will happen?</Title>
-      </View>
-      <RetryNotice questId={quest.id} />
+      <Title>{quest ? 'What do you fear will happen?' : OWN_ASK_LABEL}</Title>
       <DraftNotice draft={draft} />
-      <FearFields form={form} chips={useFearChips(quest.id)} />
-      <ScriptCard questId={quest.id} />
+      {!quest && <AskFields {...part} />}
+      <Retry {...part} />
+      <FearFields {...part} />
+      <FormEvidence {...part} />
+      {quest && <ScriptCard questId={quest.id} />}
     </Screen>
   );
 }

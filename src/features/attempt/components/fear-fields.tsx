@@ -1,18 +1,22 @@
-import { type ReactNode } from 'react';
+import { type ReactNode, useMemo } from 'react';
 import { useWatch } from 'react-hook-form';
 import { View } from 'react-native';
 
 import { FormScale, FormText } from '@/components/form';
 import { Chip } from '@/components/ui';
+import { fearChips } from '@/domain/evidence/fears';
+import { useJournalState } from '@/store/hooks';
 
-import { type AttemptFormApi } from '../attempt-form';
-import { afterChipTap, holdsFear } from '../fear-chips';
+import { type FormPart } from '../attempt-form';
+import { useQuestId } from '../hooks/use-quest-id';
 
-type Props = { form: AttemptFormApi; chips: string[] };
-
-function FearChips({ form, chips }: Props): ReactNode {
-  const text = useWatch({ control: form.control, name: 'fearText' });
-  if (chips.length === 0) return null;
+/** They show only while the field is empty or holds one of them, so a tap never destroys typed words. */
+function FearChips({ form, questId }: FormPart): ReactNode {
+  const state = useJournalState();
+  const id = useQuestId(form, questId);
+  const chips = useMemo(() => fearChips(state, id), [state, id]);
+  const text = useWatch({ control: form.control, name: 'fearText' }).trim();
+  if (text !== '' && !chips.includes(text)) return null;
   return (
     <View
       role="group"
@@ -23,10 +27,10 @@ function FearChips({ form, chips }: Props): ReactNode {
         <Chip
           key={fear}
           label={fear}
-          {...(holdsFear(text, fear) && { accent: 'feared', leading: 'check' })}
+          {...(fear === text && { accent: 'feared', leading: 'check' })}
           onPress={() =>
-            form.setValue('fearText', afterChipTap(text, fear, chips), {
-              shouldValidate: true,
+            form.setValue('fearText', fear === text ? '' : fear, {
+              shouldValidate: fear !== text,
             })
           }
         />
@@ -35,20 +39,16 @@ function FearChips({ form, chips }: Props): ReactNode {
   );
 }
 
-export function FearFields({ form, chips }: Props): ReactNode {
+export function FearFields({ form, questId }: FormPart): ReactNode {
   return (
     <>
       <FormText
         control={form.control}
         name="fearText"
         label="Feared outcome"
-        placeholder={
-          chips.length > 0
-            ? 'Write it, or tap one below'
-            : 'What might go wrong?'
-        }
+        placeholder="Write it, or tap one below"
       >
-        <FearChips form={form} chips={chips} />
+        <FearChips form={form} questId={questId} />
       </FormText>
       <FormScale
         control={form.control}

@@ -2,9 +2,9 @@ import { router } from 'expo-router';
 import { type ReactNode, useState } from 'react';
 
 import { FormText } from '@/components/form';
-import { pathTo } from '@/components/screen';
 import { Button } from '@/components/ui';
 import { type JournalEntry } from '@/domain/journal/model';
+import { pathToEditEntry } from '@/features/journal';
 
 import { type AttemptFormApi } from '../attempt-form';
 
@@ -30,7 +30,7 @@ export function NoteField({ form, saved }: Props): ReactNode {
       label={saved ? 'Edit the journal note' : 'Add a journal note'}
       className="self-start"
       onPress={() =>
-        saved ? router.navigate(pathTo('journal', saved.id)) : setIsOpen(true)
+        saved ? router.navigate(pathToEditEntry(saved.id)) : setIsOpen(true)
       }
     />
   );

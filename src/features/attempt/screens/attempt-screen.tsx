@@ -2,52 +2,20 @@ import { useLocalSearchParams } from 'expo-router';
 import { type ReactNode, useState } from 'react';
 
 import { useDraftForm } from '@/components/form';
+import { useLastSeen } from '@/components/screen';
 import { openPrediction } from '@/domain/attempts/predictions';
-import {
-  attemptForm,
-  type AttemptFormInput,
-  fearForm,
-} from '@/domain/journal/forms';
-import { type Prediction, type Quest } from '@/domain/journal/model';
-import { factsOf } from '@/domain/quests/catalog';
+import { attemptForm } from '@/domain/journal/forms';
+import { type Prediction } from '@/domain/journal/model';
 import { QuestGate } from '@/features/quests';
-import { useJournal } from '@/store/hooks';
+import { useAppState } from '@/store/hooks';
 
 import { formFrom } from '../attempt-form';
 import { AfterHalf } from '../components/after-half';
-import { BeforeHalf } from '../components/before-half';
+import { CorrectFear } from '../components/correct-fear';
+import { FreshAttempt } from '../components/fresh-attempt';
 
-const wasLeftAfterwards = (values: AttemptFormInput): boolean =>
-  fearForm.safeParse(values).success &&
-  Boolean(values.outcome ?? (values.actualText || values.note));
-
-function FreshAttempt({ quest }: { quest: Quest }): ReactNode {
-  const draft = useDraftForm(`attempt/${quest.id}`, attemptForm, formFrom());
-  const [isAfter, setIsAfter] = useState(() =>
-    wasLeftAfterwards(draft.form.getValues())
-  );
-  if (!isAfter)
-    return (
-      <BeforeHalf
-        quest={quest}
-        draft={draft}
-        onAlreadyDone={() => setIsAfter(true)}
-      />
-    );
-
-  function startOver(): void {
-    draft.startOver();
-    setIsAfter(false);
-  }
-
-  return (
-    <AfterHalf
-      facts={factsOf(quest)}
-      draft={{ ...draft, startOver }}
-      onBack={() => setIsAfter(false)}
-    />
-  );
-}
+const fearOf = (fear: { fearText: string; fearLevel: number | null }): string =>
+  `${fear.fearLevel} ${fear.fearText.trim()}`;
 
 function ResumedAttempt({ prediction }: { prediction: Prediction }): ReactNode {
   const draft = useDraftForm(
@@ -55,15 +23,39 @@ function ResumedAttempt({ prediction }: { prediction: Prediction }): ReactNode {
     attemptForm,
     formFrom(prediction)
   );
-  return <AfterHalf facts={prediction} draft={draft} prediction={prediction} />;
+  const [isCorrecting, setIsCorrecting] = useState(
+    () => fearOf(draft.form.getValues()) !== fearOf(prediction)
+  );
+  return isCorrecting ? (
+    <CorrectFear
+      prediction={prediction}
+      form={draft.form}
+      onDone={() => setIsCorrecting(false)}
+    />
+  ) : (
+    <AfterHalf
+      facts={prediction}
+      draft={draft}
+      prediction={prediction}
+      onEditFear={() => setIsCorrecting(true)}
+    />
+  );
+}
+
+function Attempt({ id }: { id: string }): ReactNode {
+  const prediction = useLastSeen(
+    useAppState(({ journal }) => openPrediction(journal, id))
+  );
+  // As it was on arrival, so that going in or saving does not swap the form as it leaves.
+  const [isResumed] = useState(prediction !== undefined);
+  if (isResumed && prediction)
+    return <ResumedAttempt key={fearOf(prediction)} prediction={prediction} />;
+  return (
+    <QuestGate id={id}>{(quest) => <FreshAttempt quest={quest} />}</QuestGate>
+  );
 }
 
 export function AttemptScreen(): ReactNode {
   const { id } = useLocalSearchParams<{ id: string }>();
-  // As it was on arrival, so that going in or saving does not swap the form as it leaves.
-  const [prediction] = useState(openPrediction(useJournal(), id));
-  if (prediction) return <ResumedAttempt prediction={prediction} />;
-  return (
-    <QuestGate id={id}>{(quest) => <FreshAttempt quest={quest} />}</QuestGate>
-  );
+  return <Attempt key={id} id={id} />;
 }

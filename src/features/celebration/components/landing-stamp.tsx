@@ -1,5 +1,4 @@
 import { type ReactNode, useEffect } from 'react';
-import { View } from 'react-native';
 import Animated, {
   useAnimatedStyle,
   useReducedMotion,
@@ -7,7 +6,7 @@ import Animated, {
   withSpring,
 } from 'react-native-reanimated';
 
-import { Glow, Stamp } from '@/components/ui';
+import { Stamp } from '@/components/ui';
 import {
   dayOfMonth,
   formatDate,
@@ -30,19 +29,12 @@ export function LandingStamp({
     transform: [{ scale: 1 + height.get() * 0.8 }],
   }));
   return (
-    <View className="items-center justify-center py-3">
-      <Glow
-        color="earned"
-        strength={0.5}
-        className="absolute size-56 roomy:size-64"
+    <Animated.View testID="landing-stamp" style={style}>
+      <Stamp
+        size={size}
+        figure={dayOfMonth(date)}
+        caption={formatDate(date, 'month')}
       />
-      <Animated.View testID="landing-stamp" style={style}>
-        <Stamp
-          size={size}
-          figure={dayOfMonth(date)}
-          caption={formatDate(date, 'month')}
-        />
-      </Animated.View>
-    </View>
+    </Animated.View>
   );
 }

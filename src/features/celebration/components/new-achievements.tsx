@@ -14,10 +14,10 @@ export function NewAchievements({
       <Eyebrow>
         {earned.length === 1 ? 'New achievement' : 'New achievements'}
       </Eyebrow>
-      {earned.map(({ id, title, how }) => (
+      {earned.map(({ id, title, done }) => (
         <Note key={id} icon="award" tone="earned">
           <Text variant="label">{`${title}. `}</Text>
-          <Text tone="muted">{how}</Text>
+          <Text tone="muted">{done}</Text>
         </Note>
       ))}
     </Card>

@@ -3,19 +3,19 @@ import { type ReactNode, useEffect } from 'react';
 import { useWindowDimensions, View } from 'react-native';
 
 import { goToToday, Screen } from '@/components/screen';
-import { Button, Card, Eyebrow, Text, Title } from '@/components/ui';
+import { Button, Card, Eyebrow, Landscape, Text, Title } from '@/components/ui';
+import { comparisonsFor, headlineFor } from '@/domain/evidence/celebration';
 import { happened } from '@/domain/evidence/evidence';
 import { availableQuest } from '@/domain/quests/catalog';
 import { type Reward } from '@/domain/rewards/reward';
 import { formatNumber } from '@/domain/words/labels';
 import { GapBars } from '@/features/evidence';
+import { SmallerOffer } from '@/features/quests';
 import { useAppState, useJournalState, useServices } from '@/store/hooks';
 
 import { LandingStamp } from '../components/landing-stamp';
 import { NewAchievements } from '../components/new-achievements';
-import { SmallerOffer } from '../components/smaller-offer';
 import { XpCard } from '../components/xp-card';
-import { greetingFor } from '../greeting';
 
 function Celebration({ reward }: { reward: Reward }): ReactNode {
   const { haptics } = useServices();
@@ -26,13 +26,19 @@ function Celebration({ reward }: { reward: Reward }): ReactNode {
   }, [haptics, hapticsOn]);
 
   const { attempt } = reward;
-  const { title, body } = greetingFor(attempt);
+  const { title, body } = headlineFor(attempt);
   const quest = availableQuest(state, attempt.questId);
-  const stampSize = Math.min(156, useWindowDimensions().height / 5.4);
+  const height = Math.min(256, Math.round(useWindowDimensions().height * 0.3));
   return (
     <Screen footer={<Button label="Back to Today" onPress={goToToday} />}>
-      <View className="grow justify-center gap-3">
-        <LandingStamp date={attempt.date} size={stampSize} />
+      <View
+        className="-mx-4 -mb-4 -mt-2 items-center"
+        style={{ height, paddingTop: height * 0.14 }}
+      >
+        <Landscape height={height} className="absolute inset-x-0 top-0" />
+        <LandingStamp date={attempt.date} size={height * 0.55} />
+      </View>
+      <View className="gap-2">
         <Eyebrow className="text-center">
           {reward.isNewStamp
             ? `Stamp ${formatNumber(reward.stampCount)}, yours for good`
@@ -44,16 +50,19 @@ function Celebration({ reward }: { reward: Reward }): ReactNode {
             {body}
           </Text>
         )}
-        {happened(attempt) ? (
-          <Card>
-            <GapBars attempt={attempt} />
-          </Card>
-        ) : (
-          quest && <SmallerOffer quest={quest} />
-        )}
-        <XpCard reward={reward} />
-        <NewAchievements earned={reward.achievements} />
       </View>
+      {happened(attempt) ? (
+        <Card className="gap-2">
+          <GapBars attempt={attempt} />
+          {comparisonsFor(state.journal, attempt).map((line) => (
+            <Text key={line}>{line}</Text>
+          ))}
+        </Card>
+      ) : (
+        quest && <SmallerOffer quest={quest} />
+      )}
+      <XpCard reward={reward} />
+      <NewAchievements earned={reward.achievements} />
     </Screen>
   );
 }

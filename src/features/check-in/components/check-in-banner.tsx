@@ -1,6 +1,7 @@
 import { router } from 'expo-router';
 import { type ReactNode } from 'react';
 
+import { pathToCheckIn } from '@/components/screen';
 import { Caption, Icon, LinkCard, Text } from '@/components/ui';
 import { bannerCheckIns } from '@/domain/attempts/check-ins';
 import { nameDay, shiftDays } from '@/domain/calendar/dates';
@@ -9,21 +10,22 @@ import { useAppState, useJournalState } from '@/store/hooks';
 export function CheckInBanner(): ReactNode {
   const { journal, today } = useJournalState();
   const justLoggedIds = useAppState((state) => state.justLoggedIds);
-  const [newest] = bannerCheckIns(journal, today, justLoggedIds);
-  if (!newest) return null;
+  const [first] = bannerCheckIns(journal, today, justLoggedIds);
+  if (!first) return null;
 
-  const isYesterday = newest.date === shiftDays(today, -1);
+  const day =
+    first.date === shiftDays(today, -1)
+      ? 'yesterday'
+      : nameDay(first.date, today);
   return (
     <LinkCard
-      className="bg-lagoon"
+      className="bg-lagoon py-2 pr-3"
       leading={<Icon name="coffee" size={22} />}
-      onPress={() => router.navigate('/check-in')}
+      onPress={() => router.navigate(pathToCheckIn(first.id))}
     >
-      <Text variant="strong">{`Check in on ${isYesterday ? 'yesterday' : nameDay(newest.date, today)}`}</Text>
-      <Caption tone="cream">
-        {isYesterday
-          ? "How does it look after a night's sleep?"
-          : 'How does it look a few days on?'}
+      <Text variant="strong">{`Check in on ${day}`}</Text>
+      <Caption tone="cream" numberOfLines={1}>
+        {first.questTitle}
       </Caption>
     </LinkCard>
   );

@@ -6,7 +6,7 @@ import {
   FormText,
   useDraftForm,
 } from '@/components/form';
-import { goToToday, Screen } from '@/components/screen';
+import { goBack, Screen } from '@/components/screen';
 import {
   Button,
   Card,
@@ -20,35 +20,45 @@ import { predictionBehind } from '@/domain/attempts/predictions';
 import { nameDay } from '@/domain/calendar/dates';
 import { happened } from '@/domain/evidence/evidence';
 import { checkInForm } from '@/domain/journal/forms';
-import { type Attempt } from '@/domain/journal/model';
+import { type Attempt, type CheckIn } from '@/domain/journal/model';
 import { OUTCOME_LABELS } from '@/domain/words/labels';
 import { GapBars, Quote } from '@/features/evidence';
 import { useActions, useJournalState } from '@/store/hooks';
 
-type Props = { attempt: Attempt; heading: string; onSaved: () => void };
+type Props = {
+  attempt: Attempt;
+  /** The check-in being corrected. */
+  earlier?: CheckIn;
+  onPassOver: () => void;
+};
 
-export function CheckInForm({ attempt, heading, onSaved }: Props): ReactNode {
+export function CheckInForm({
+  attempt,
+  earlier,
+  onPassOver,
+}: Props): ReactNode {
   const { checkIn, putOffCheckIn } = useActions();
   const { journal, today } = useJournalState();
   const { fearText } = predictionBehind(journal, attempt) ?? attempt;
   const draft = useDraftForm(`check-in/${attempt.id}`, checkInForm, {
-    rating: null,
-    text: '',
+    rating: earlier?.rating ?? null,
+    text: earlier?.text ?? '',
   });
   const { control } = draft.form;
-  const save = (): void =>
-    draft.submit((form) => checkIn(attempt.id, form), onSaved);
+  const save = (): void => draft.submit((form) => checkIn(attempt.id, form));
 
   return (
     <Screen
-      back={heading}
+      back="Check-in"
       action={
-        <Button
-          variant="link"
-          label="Not now"
-          className="px-3"
-          onPress={() => putOffCheckIn() && goToToday()}
-        />
+        !earlier && (
+          <Button
+            variant="link"
+            label="Not now"
+            className="px-3"
+            onPress={() => putOffCheckIn() && goBack()}
+          />
+        )
       }
       footer={<Button label="Save" onPress={save} />}
     >
@@ -66,7 +76,7 @@ export function CheckInForm({ attempt, heading, onSaved }: Props): ReactNode {
           words={attempt.actualText}
           lines={6}
         />
-        {!attempt.needsCompletion && <GapBars attempt={attempt} />}
+        <GapBars attempt={attempt} />
       </Card>
       <DraftNotice draft={draft} />
       {happened(attempt) ? (
@@ -88,8 +98,18 @@ export function CheckInForm({ attempt, heading, onSaved }: Props): ReactNode {
         control={control}
         name="text"
         label="How you see it now"
+        placeholder="What would you tell yourself before the next one?"
         optional
       />
+      {!earlier && (
+        <Button
+          variant="link"
+          icon="skip-forward"
+          label="Pass this one over"
+          className="self-start"
+          onPress={onPassOver}
+        />
+      )}
     </Screen>
   );
 }

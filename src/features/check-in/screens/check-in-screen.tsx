@@ -1,45 +1,90 @@
+import { useLocalSearchParams } from 'expo-router';
 import { type ReactNode, useState } from 'react';
 
-import { DeadEndScreen, goToToday, useLastSeen } from '@/components/screen';
-import { dueCheckIns } from '@/domain/attempts/check-ins';
+import { DeadEndScreen, goBack, goToToday } from '@/components/screen';
+import { Button } from '@/components/ui';
+import { canCheckIn, offeredCheckIns } from '@/domain/attempts/check-ins';
+import { findAttempt } from '@/domain/evidence/evidence';
+import { type Attempt } from '@/domain/journal/model';
 import { useActions, useJournalState } from '@/store/hooks';
 
 import { CheckInForm } from '../components/check-in-form';
+import { Conclusion } from '../components/conclusion';
 
-export function CheckInScreen(): ReactNode {
-  const { showToast } = useActions();
+type Props = { attempt: Attempt; onAnother: (id: string) => void };
+
+function OneCheckIn({ attempt, onAnother }: Props): ReactNode {
+  const { passOverCheckIn } = useActions();
   const { journal, today } = useJournalState();
-  const [done, setDone] = useState(0);
-  const due = dueCheckIns(journal, today);
-  const attempt = useLastSeen(due[0]);
+  const [onArrival] = useState(journal);
+  const earlier = onArrival.checkIns.get(attempt.id);
+  const saved = journal.checkIns.get(attempt.id);
+  const another = offeredCheckIns(journal, today).find(
+    ({ id }) => id !== attempt.id
+  );
 
-  if (!attempt) {
+  if (!saved || saved === earlier) {
     return (
-      <DeadEndScreen
-        icon="coffee"
-        title="Nothing to look back on"
-        body="A check-in opens the day after an attempt, and waits a week for you."
+      <CheckInForm
+        attempt={attempt}
+        earlier={earlier}
+        onPassOver={() =>
+          passOverCheckIn(attempt.id) &&
+          (another ? onAnother(another.id) : goBack())
+        }
       />
     );
   }
-
-  function next(): void {
-    if (due.length > 1) return setDone(done + 1);
-    showToast("Checked in. It's saved in your Log.");
-    goToToday();
-  }
-
-  const total = done + due.length;
   return (
-    <CheckInForm
-      key={attempt.id}
+    <Conclusion
       attempt={attempt}
-      heading={
-        total > 1 && due.length > 0
-          ? `Check-in · ${done + 1} of ${total}`
-          : 'Check-in'
+      checkIn={saved}
+      mentionsSupport={
+        journal.settings.toldOfSupport && !onArrival.settings.toldOfSupport
       }
-      onSaved={next}
+      footer={
+        earlier ? (
+          <Button label="Done" onPress={goBack} />
+        ) : (
+          <>
+            <Button label="Back to Today" onPress={goToToday} />
+            {another && (
+              <Button
+                variant="outline"
+                label="Check in on another"
+                onPress={() => onAnother(another.id)}
+              />
+            )}
+          </>
+        )
+      }
     />
   );
+}
+
+function CheckIns({ firstId }: { firstId?: string }): ReactNode {
+  const { journal, today } = useJournalState();
+  // Chosen on arrival, so that neither midnight nor a save swaps the form.
+  const [id, setId] = useState(() => {
+    const first =
+      firstId === undefined
+        ? offeredCheckIns(journal, today)[0]
+        : findAttempt(journal, firstId);
+    return first && canCheckIn(journal, first, today) ? first.id : null;
+  });
+  const attempt = findAttempt(journal, id);
+  if (attempt)
+    return <OneCheckIn key={id} attempt={attempt} onAnother={setId} />;
+  return (
+    <DeadEndScreen
+      icon="coffee"
+      title="Nothing to look back on"
+      body="A check-in opens the day after an attempt, and waits a week for you."
+    />
+  );
+}
+
+export function CheckInScreen(): ReactNode {
+  const { id } = useLocalSearchParams<{ id?: string }>();
+  return <CheckIns key={id} firstId={id} />;
 }

@@ -1,10 +1,21 @@
+import { router } from 'expo-router';
 import { type ReactNode } from 'react';
 
-import { Caption, Card, Eyebrow, Text, type Tone } from '@/components/ui';
+import { pathToCheckIn } from '@/components/screen';
+import {
+  Button,
+  Caption,
+  Card,
+  Eyebrow,
+  Text,
+  type Tone,
+} from '@/components/ui';
+import { canCheckIn } from '@/domain/attempts/check-ins';
+import { lookingBackLine } from '@/domain/evidence/looking-back';
 import { noteOf } from '@/domain/journal/entries';
 import { type Attempt } from '@/domain/journal/model';
 import { VERDICT_LABELS } from '@/domain/words/labels';
-import { useJournal } from '@/store/hooks';
+import { useJournalState } from '@/store/hooks';
 
 import { GapBars } from './gap-bars';
 
@@ -23,7 +34,7 @@ function Part({ label, tone, words, aside }: PartProps): ReactNode {
 
 /** What was feared, what happened and how it looks since. */
 export function AttemptStory({ attempt }: { attempt: Attempt }): ReactNode {
-  const journal = useJournal();
+  const { journal, today } = useJournalState();
   const checkIn = journal.checkIns.get(attempt.id);
   const verdict = attempt.fearCameTrue
     ? `Did what you feared happen? ${VERDICT_LABELS[attempt.fearCameTrue]}.`
@@ -32,6 +43,11 @@ export function AttemptStory({ attempt }: { attempt: Attempt }): ReactNode {
     <>
       {(!attempt.needsCompletion || checkIn) && (
         <Card>
+          {checkIn && (
+            <Text variant="display">
+              {lookingBackLine(attempt, checkIn.rating)}
+            </Text>
+          )}
           <GapBars attempt={attempt} lookingBack={checkIn?.rating} />
         </Card>
       )}
@@ -43,6 +59,15 @@ export function AttemptStory({ attempt }: { attempt: Attempt }): ReactNode {
         aside={verdict}
       />
       <Part label="Looking back" tone="cream" words={checkIn?.text} />
+      {canCheckIn(journal, attempt, today) && (
+        <Button
+          variant={checkIn ? 'link' : 'outline'}
+          icon="coffee"
+          label={checkIn ? 'Edit check-in' : 'Check in'}
+          className={checkIn && 'self-start'}
+          onPress={() => router.navigate(pathToCheckIn(attempt.id))}
+        />
+      )}
       <Part
         label="Journal note"
         tone="muted"

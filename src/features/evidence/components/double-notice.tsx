@@ -1,32 +1,34 @@
 import { type ReactNode } from 'react';
 
-import { Card, ConfirmButton, Text } from '@/components/ui';
-import { doubleOf } from '@/domain/attempts/incomplete';
-import { formatTime } from '@/domain/calendar/dates';
+import { Button, Card, ConfirmButton, Text } from '@/components/ui';
+import { doubleOf } from '@/domain/attempts/doubles';
 import { type Attempt } from '@/domain/journal/model';
-import { OUTCOME_LABELS } from '@/domain/words/labels';
 import { useActions, useJournal, useWallClock } from '@/store/hooks';
+
+import { useDescribeLogging } from '../use-describe-logging';
 
 type Props = { attempt: Attempt; onRemoved: () => void };
 
-export function DoubleNotice({ attempt, onRemoved }: Props): ReactNode {
-  const { removeDoubleAttempt } = useActions();
-  const onPhone = doubleOf(useJournal(), attempt);
-  const clock = useWallClock();
-  if (!onPhone) return null;
-  const describe = ({ outcome, createdAt }: Attempt): string =>
-    `“${OUTCOME_LABELS[outcome]}” at ${formatTime(createdAt, clock)}`;
-
+export function DoubleNotice({ attempt: tap, onRemoved }: Props): ReactNode {
+  const { keepBoth, mergeDouble } = useActions();
+  const other = doubleOf(useJournal(), tap, useWallClock());
+  const describe = useDescribeLogging();
+  if (!other) return null;
   return (
-    <Card className="gap-3">
-      <Text>{`You also logged this quest on your phone for that day: ${describe(onPhone)}.`}</Text>
+    <Card className="pb-1">
+      <Text className="mb-2">{`For this quest you also logged ${describe(other)}.`}</Text>
       <ConfirmButton
         variant="outline"
         label="Same attempt: remove this one"
         question="Remove this one?"
-        consequence={`${describe(attempt)} will go, with its XP and anything written for it. ${describe(onPhone)} stays.`}
+        consequence={`${describe(tap)} will go, with its XP${other.needsCompletion ? '' : ' and anything in its form'}. ${describe(other)} stays.`}
         confirmLabel="Remove"
-        onConfirm={() => removeDoubleAttempt(attempt) && onRemoved()}
+        onConfirm={() => mergeDouble({ tap, other }) && onRemoved()}
+      />
+      <Button
+        variant="link"
+        label="Keep both"
+        onPress={() => keepBoth({ tap, other })}
       />
     </Card>
   );

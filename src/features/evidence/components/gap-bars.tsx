@@ -6,7 +6,7 @@ import { Caption, colors, Text, type Tone } from '@/components/ui';
 import { fearGap, gapWord } from '@/domain/evidence/evidence';
 import { type Attempt } from '@/domain/journal/model';
 
-type Bar = { name: string; rating: number | null; tone: Tone };
+type Bar = { name: string; rating: number; tone: Tone };
 
 /** The dotted outline is the part of the fear that never arrived. */
 function Track({
@@ -19,27 +19,25 @@ function Track({
   const { rating, tone } = bar;
   return (
     <View className="flex-1 justify-center">
-      {rating !== null && (
-        <Svg width="100%" height={8}>
-          {feared !== null && feared > rating && (
-            <Rect
-              y={0.5}
-              width={`${feared * 10 - 0.4}%`}
-              height={7}
-              rx={3.5}
-              fill="none"
-              stroke={colors.muted}
-              strokeDasharray="2 3"
-            />
-          )}
+      <Svg width="100%" height={8}>
+        {feared !== null && feared > rating && (
           <Rect
-            width={rating > 0 ? `${rating * 10}%` : 3}
-            height={8}
-            rx={4}
-            fill={colors[tone]}
+            y={0.5}
+            width={`${feared * 10 - 0.4}%`}
+            height={7}
+            rx={3.5}
+            fill="none"
+            stroke={colors.muted}
+            strokeDasharray="2 3"
           />
-        </Svg>
-      )}
+        )}
+        <Rect
+          width={rating > 0 ? `${rating * 10}%` : 3}
+          height={8}
+          rx={4}
+          fill={colors[tone]}
+        />
+      </Svg>
     </View>
   );
 }
@@ -47,17 +45,15 @@ function Track({
 type Props = { attempt: Attempt; lookingBack?: number };
 
 export function GapBars({ attempt, lookingBack }: Props): ReactNode {
-  const gap = fearGap(attempt);
-  const bars: Bar[] = [
+  // Beside a later rating, "easier" would be read as a verdict on that too.
+  const gap = lookingBack === undefined ? fearGap(attempt) : null;
+  const bars = [
     { name: 'Feared', rating: attempt.fearLevel, tone: 'feared' },
     { name: 'Felt', rating: attempt.actualDiscomfort, tone: 'happened' },
-  ];
-  if (lookingBack !== undefined) {
-    bars.push({ name: 'Looking back', rating: lookingBack, tone: 'cream' });
-  }
-  const spoken = bars.map(
-    ({ name, rating }) => `${name} ${rating ?? 'not rated'}`
-  );
+    { name: 'Looking back', rating: lookingBack ?? null, tone: 'cream' },
+  ].filter((bar): bar is Bar => bar.rating !== null);
+  if (bars.length === 0) return null;
+  const spoken = bars.map(({ name, rating }) => `${name} ${rating}`);
   if (gap) spoken.push(`${Math.abs(gap)} ${gapWord(gap)}`);
 
   return (
@@ -75,7 +71,7 @@ export function GapBars({ attempt, lookingBack }: Props): ReactNode {
           >
             <Caption tone={tone}>{name}</Caption>
             <Caption tone={tone} className="min-w-4 text-right">
-              {rating ?? '–'}
+              {rating}
             </Caption>
           </View>
         ))}
@@ -85,16 +81,14 @@ export function GapBars({ attempt, lookingBack }: Props): ReactNode {
           <Track key={bar.name} bar={bar} feared={attempt.fearLevel} />
         ))}
       </View>
-      <View className="min-w-11 items-center justify-center">
-        {gap !== null && (
-          <>
-            <Text variant="display" className="-mb-1">
-              {gap === 0 ? '=' : Math.abs(gap)}
-            </Text>
-            <Caption>{gapWord(gap)}</Caption>
-          </>
-        )}
-      </View>
+      {gap !== null && (
+        <View className="min-w-11 items-center justify-center">
+          <Text variant="display" className="-mb-1">
+            {gap === 0 ? '=' : Math.abs(gap)}
+          </Text>
+          <Caption>{gapWord(gap)}</Caption>
+        </View>
+      )}
     </View>
   );
 }

@@ -8,9 +8,9 @@ const RIGHT_TO_LEFT = /[\u0590-\u08ff]/;
 const isolate = (words: string): string =>
   RIGHT_TO_LEFT.test(words) ? `\u2068${words}\u2069` : words;
 
-type Props = { lead: string; words: string; tone?: Tone; lines?: number };
+type Props = { lead?: string; words: string; tone?: Tone; lines?: number };
 
-/** The person's own words after a short lead. Nothing shows when there are none. */
+/** The person's own words in quotation marks, perhaps after a short lead. Nothing shows when there are none. */
 export function Quote({
   lead,
   words,
@@ -20,8 +20,8 @@ export function Quote({
   if (words === '') return null;
   return (
     <Text numberOfLines={lines}>
-      <Text tone={tone}>{lead}</Text>
-      {` “${isolate(words)}”`}
+      {lead !== undefined && <Text tone={tone}>{`${lead} `}</Text>}
+      {`“${isolate(words)}”`}
     </Text>
   );
 }

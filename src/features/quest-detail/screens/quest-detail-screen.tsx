@@ -4,6 +4,7 @@ import { type ReactNode } from 'react';
 import { pathTo, Screen } from '@/components/screen';
 import {
   Button,
+  Caption,
   IconButton,
   Note,
   Spread,
@@ -12,12 +13,12 @@ import {
   XpPill,
 } from '@/components/ui';
 import { recentlyIncomplete } from '@/domain/attempts/incomplete';
-import { attemptsAtQuest } from '@/domain/evidence/evidence';
+import { openPrediction } from '@/domain/attempts/predictions';
 import { type Quest } from '@/domain/journal/model';
 import { needsBoundaryReminder } from '@/domain/quests/catalog';
 import { smallerThan } from '@/domain/quests/custom-quests';
 import { baseXp } from '@/domain/rewards/xp';
-import { describeQuest } from '@/domain/words/labels';
+import { describeArea, FEAR_FIRST_HINT } from '@/domain/words/labels';
 import { IncompleteRow } from '@/features/evidence';
 import {
   DifficultyMark,
@@ -28,8 +29,9 @@ import {
 } from '@/features/quests';
 import { useJournalState } from '@/store/hooks';
 
-import { AttemptChart } from '../components/attempt-chart';
 import { QuestActions } from '../components/quest-actions';
+import { QuestEvidence } from '../components/quest-evidence';
+import { SuggestionSwitch } from '../components/suggestion-switch';
 
 function QuestDetail({ quest }: { quest: Quest }): ReactNode {
   const state = useJournalState();
@@ -44,7 +46,7 @@ function QuestDetail({ quest }: { quest: Quest }): ReactNode {
 
   return (
     <Screen
-      back={describeQuest(quest)}
+      back={describeArea(quest)}
       action={
         quest.source === 'custom' && (
           <IconButton name="edit-2" label="Edit quest" onPress={edit} />
@@ -57,6 +59,11 @@ function QuestDetail({ quest }: { quest: Quest }): ReactNode {
             label="Log attempt"
             onPress={() => router.navigate(pathTo('attempt', id))}
           />
+          <Caption className="-my-1 text-center">
+            {openPrediction(state.journal, id)
+              ? 'Your fear is written. Now say how it went.'
+              : FEAR_FIRST_HINT}
+          </Caption>
         </>
       }
     >
@@ -78,7 +85,8 @@ function QuestDetail({ quest }: { quest: Quest }): ReactNode {
       {smaller.kind === 'quest' && (
         <Note icon="minimize-2">{`One size smaller: ${smaller.quest.title}`}</Note>
       )}
-      <AttemptChart attempts={attemptsAtQuest(state.journal, id)} />
+      <QuestEvidence questId={id} />
+      <SuggestionSwitch questId={id} />
     </Screen>
   );
 }

@@ -1,19 +1,13 @@
 import { type ReactNode, useState } from 'react';
-import { Controller } from 'react-hook-form';
+import { useWatch } from 'react-hook-form';
 
-import {
-  DraftNotice,
-  FormChoices,
-  FormText,
-  useDraftForm,
-} from '@/components/form';
+import { DraftNotice, FormText, useDraftForm } from '@/components/form';
 import { Screen } from '@/components/screen';
-import { Button, optionsOf, Text, Title } from '@/components/ui';
+import { Button, Text, Title } from '@/components/ui';
 import { type QuestForm, questForm } from '@/domain/journal/forms';
-import { CATEGORIES, type Quest, STATS } from '@/domain/journal/model';
+import { type Quest } from '@/domain/journal/model';
 import { easierThan } from '@/domain/quests/custom-quests';
-import { CATEGORY_LABELS, STAT_LABELS } from '@/domain/words/labels';
-import { DifficultyPicker } from '@/features/quests';
+import { KindFields } from '@/features/quests';
 import { type DraftKey } from '@/store/drafts';
 import { useActions, useServices } from '@/store/hooks';
 
@@ -42,6 +36,10 @@ export function QuestEditor({
   const [id] = useState(() => about?.id ?? newId());
   const draft = useDraftForm(draftKey, questForm, initial);
   const { control } = draft.form;
+  const [category, stat, difficulty] = useWatch({
+    control,
+    name: ['category', 'stat', 'difficulty'],
+  });
   const save = (): void =>
     draft.submit(
       (form) => saveQuest(id, form, about?.larger),
@@ -63,29 +61,10 @@ export function QuestEditor({
         label="Instructions"
         optional
       />
-      <FormChoices
-        control={control}
-        name="category"
-        label="Category"
-        options={optionsOf(CATEGORIES, CATEGORY_LABELS)}
-      />
-      <FormChoices
-        control={control}
-        name="stat"
-        label="Stat"
-        layout="thirds"
-        options={optionsOf(STATS, STAT_LABELS)}
-      />
-      <Controller
-        control={control}
-        name="difficulty"
-        render={({ field }) => (
-          <DifficultyPicker
-            levels={about?.larger && easierThan(about.larger)}
-            value={field.value}
-            onChange={field.onChange}
-          />
-        )}
+      <KindFields
+        value={{ category, stat, difficulty }}
+        levels={about?.larger && easierThan(about.larger)}
+        onChange={(change) => draft.form.setValues(change)}
       />
       {children}
     </Screen>

@@ -1,24 +1,60 @@
 import { router } from 'expo-router';
 import { type ReactNode } from 'react';
-import { View } from 'react-native';
 
 import { pathTo } from '@/components/screen';
-import { Caption, Eyebrow, LinkCard, Text } from '@/components/ui';
-import { type Quest } from '@/domain/journal/model';
+import {
+  Caption,
+  Eyebrow,
+  Glyph,
+  type IconName,
+  LinkCard,
+  Text,
+} from '@/components/ui';
+import { triesAtQuest } from '@/domain/evidence/quest-history';
+import { type Category, type Quest } from '@/domain/journal/model';
 import { isLocked } from '@/domain/quests/catalog';
-import { describeQuest } from '@/domain/words/labels';
+import { describeQuest, times } from '@/domain/words/labels';
 import { useAppState } from '@/store/hooks';
 
-import { DifficultyMark } from './difficulty-mark';
+const GLYPHS: Record<Category, IconName> = {
+  everyday: 'sun',
+  work: 'briefcase',
+  dating: 'heart',
+};
 
-type Props = { item: Quest; eyebrow?: string; leading?: ReactNode };
+function howOften(tries: number, tick: string | undefined): string | undefined {
+  if (tick) return tries > 1 ? `${tick} · ${times(tries)} in all` : tick;
+  return tries > 0 ? `Tried ${times(tries)}` : undefined;
+}
 
-export function QuestRow({ item: quest, eyebrow, leading }: Props): ReactNode {
+type Props = {
+  item: Quest;
+  /** Shown until the quest has been tried. */
+  label?: string;
+  /** Ticks the row, and says why. */
+  tick?: string;
+};
+
+export function QuestRow({ item: quest, label, tick }: Props): ReactNode {
   const locked = useAppState((state) => isLocked(quest, state.packs));
+  const tries = useAppState(
+    (state) => triesAtQuest(state.journal, quest.id).length
+  );
+  const eyebrow = howOften(tries, tick) ?? label;
   return (
     <LinkCard
       aria-label={locked ? `${quest.title}, locked` : undefined}
-      leading={leading}
+      className="px-3"
+      leading={
+        tick ? (
+          <Glyph name="check" look="done" />
+        ) : (
+          <Glyph
+            name={GLYPHS[quest.category]}
+            look={locked ? 'dim' : 'plain'}
+          />
+        )
+      }
       trailing={locked ? 'lock' : 'chevron-right'}
       onPress={() =>
         router.navigate(
@@ -26,14 +62,13 @@ export function QuestRow({ item: quest, eyebrow, leading }: Props): ReactNode {
         )
       }
     >
-      {eyebrow !== undefined && <Eyebrow tone="happened">{eyebrow}</Eyebrow>}
+      {eyebrow !== undefined && (
+        <Eyebrow tone={tick ? 'earned' : 'happened'}>{eyebrow}</Eyebrow>
+      )}
       <Text variant="strong" tone={locked ? 'muted' : 'cream'}>
         {quest.title}
       </Text>
-      <View className="flex-row flex-wrap items-center gap-x-2.5">
-        <Caption>{describeQuest(quest)}</Caption>
-        <DifficultyMark level={quest.difficulty} />
-      </View>
+      <Caption>{describeQuest(quest)}</Caption>
     </LinkCard>
   );
 }

@@ -5,7 +5,7 @@ import { Controller } from 'react-hook-form';
 import { DraftNotice, FormText, useDraftForm } from '@/components/form';
 import { goBack, Screen } from '@/components/screen';
 import { Button, Text, Title } from '@/components/ui';
-import { rehearsalForm } from '@/domain/journal/forms';
+import { rehearsalForm, savedRehearsalForm } from '@/domain/journal/forms';
 import { type Quest } from '@/domain/journal/model';
 import { lastRehearsal } from '@/domain/quests/rehearsals';
 import { QuestGate } from '@/features/quests';
@@ -16,10 +16,14 @@ import { Checklist } from '../components/checklist';
 function Rehearse({ quest }: { quest: Quest }): ReactNode {
   const { rehearse } = useActions();
   const last = lastRehearsal(useJournal(), quest.id);
-  const draft = useDraftForm(`rehearsal/${quest.id}`, rehearsalForm, {
-    script: last?.script ?? quest.opener ?? '',
-    checklist: last?.checklist ?? [],
-  });
+  const draft = useDraftForm(
+    `rehearsal/${quest.id}`,
+    last ? savedRehearsalForm : rehearsalForm,
+    {
+      script: last?.script ?? quest.opener ?? '',
+      checklist: last?.checklist ?? [],
+    }
+  );
   const { control } = draft.form;
   const save = (): void =>
     draft.submit((form) => rehearse(quest.id, form), goBack);
@@ -40,6 +44,7 @@ function Rehearse({ quest }: { quest: Quest }): ReactNode {
         control={control}
         name="script"
         label="Your script"
+        hint={last && 'To remove it, empty it and save.'}
         size="long"
       />
       <Controller

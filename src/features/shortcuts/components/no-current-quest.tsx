@@ -1,6 +1,7 @@
 import { type ReactNode } from 'react';
 
 import { DeadEndScreen } from '@/components/screen';
+import { OwnAskButton } from '@/features/quests';
 
 export function NoCurrentQuest(): ReactNode {
   return (
@@ -8,6 +9,8 @@ export function NoCurrentQuest(): ReactNode {
       icon="flag"
       title="No current quest"
       body="Open a quest and tap Set current. Your shortcuts and widgets will follow it."
-    />
+    >
+      <OwnAskButton />
+    </DeadEndScreen>
   );
 }

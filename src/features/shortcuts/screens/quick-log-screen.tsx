@@ -2,6 +2,7 @@ import { useLocalSearchParams } from 'expo-router';
 import { type ReactNode, useState } from 'react';
 
 import {
+  DeadEndScreen,
   goToToday,
   NotFoundScreen,
   Screen,
@@ -16,11 +17,18 @@ import {
   Text,
   Title,
 } from '@/components/ui';
+import { attemptsAtQuest } from '@/domain/evidence/quest-history';
 import { type Outcome, OUTCOMES, type Quest } from '@/domain/journal/model';
 import { currentQuest } from '@/domain/quests/current-quest';
 import { OUTCOME_HINT, OUTCOME_LABELS } from '@/domain/words/labels';
+import { useDescribeLogging } from '@/features/evidence';
 import { QuestGate } from '@/features/quests';
-import { useActions, useJournalState, useServices } from '@/store/hooks';
+import {
+  useActions,
+  useAppState,
+  useJournalState,
+  useServices,
+} from '@/store/hooks';
 
 import { NoCurrentQuest } from '../components/no-current-quest';
 
@@ -32,6 +40,24 @@ function Confirmation({ quest, suggested }: Props): ReactNode {
   // One id for the screen, so that a double tap is one record delivered twice.
   const [id] = useState(() => newId());
   const [outcome, setOutcome] = useState(suggested);
+
+  const attempts = useAppState((state) =>
+    attemptsAtQuest(state.journal, quest.id)
+  );
+  const [onArrival] = useState(
+    () => new Set([id, ...attempts.map((each) => each.id)])
+  );
+  const meanwhile = attempts.findLast((each) => !onArrival.has(each.id));
+  const describe = useDescribeLogging();
+  if (meanwhile) {
+    return (
+      <DeadEndScreen
+        icon="check-circle"
+        title="That's logged"
+        body={`You logged ${describe(meanwhile)}, so there's no need to do it here too.`}
+      />
+    );
+  }
 
   function log(): void {
     if (!outcome || !quickLog({ id, questId: quest.id, outcome })) return;

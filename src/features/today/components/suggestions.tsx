@@ -2,21 +2,17 @@ import { router } from 'expo-router';
 import { type ReactNode } from 'react';
 import { View } from 'react-native';
 
-import { Button, EmptyState, Heading, Icon } from '@/components/ui';
-import { triedOn } from '@/domain/evidence/evidence';
-import { type Quest } from '@/domain/journal/model';
-import { availableQuest, findJourney } from '@/domain/quests/catalog';
-import { overflowIds, suggestedIds } from '@/domain/quests/suggestions';
+import { Button, EmptyState, Heading } from '@/components/ui';
+import { availableQuest } from '@/domain/quests/catalog';
+import { journeyLabel } from '@/domain/quests/next-on-journeys';
+import {
+  overflowIds,
+  suggestedIds,
+  tickingTry,
+  whyNoSuggestions,
+} from '@/domain/quests/suggestions';
 import { QuestRow } from '@/features/quests';
 import { useJournalState } from '@/store/hooks';
-
-function journeyStep(quest: Quest): string | undefined {
-  const journey = findJourney(quest.journeyId);
-  return (
-    journey &&
-    `${journey.title} · Step ${quest.journeyOrder} of ${journey.questIds.length}`
-  );
-}
 
 function QuestGroup({
   title,
@@ -32,48 +28,49 @@ function QuestGroup({
       <Heading>{title}</Heading>
       {ids
         .flatMap((id) => availableQuest(state, id) ?? [])
-        .map((quest, slot) =>
-          triedOn(state.journal, quest.id, state.today) ? (
+        .map((quest) => {
+          const tried = tickingTry(state, quest.id);
+          return (
             <QuestRow
               key={quest.id}
               item={quest}
-              eyebrow="Tried today"
-              leading={<Icon name="check-circle" color="earned" />}
+              label={journeyLabel(state.journal, quest)}
+              tick={
+                tried &&
+                (tried.date === state.today ? 'Tried today' : 'Logged today')
+              }
             />
-          ) : (
-            <QuestRow
-              key={quest.id}
-              item={quest}
-              eyebrow={slot === 0 ? journeyStep(quest) : undefined}
-            />
-          )
-        )}
+          );
+        })}
     </View>
+  );
+}
+
+export function SkippedYesterday(): ReactNode {
+  return (
+    <QuestGroup
+      title="Skipped yesterday"
+      ids={overflowIds(useJournalState())}
+    />
   );
 }
 
 export function Suggestions(): ReactNode {
   const state = useJournalState();
   const ids = suggestedIds(state.journal);
-  if (ids.length === 0) {
-    return (
-      <EmptyState
-        icon="sliders"
-        title="Widen your difficulty"
-        body="There's nothing left at this difficulty today. Try another, or call it a day."
-      >
-        <Button
-          variant="outline"
-          label="Open Settings"
-          onPress={() => router.navigate('/settings')}
-        />
-      </EmptyState>
-    );
-  }
+  if (ids.length > 0)
+    return <QuestGroup title="Within reach today" ids={ids} />;
   return (
-    <>
-      <QuestGroup title="Within reach today" ids={ids} />
-      <QuestGroup title="Skipped yesterday" ids={overflowIds(state)} />
-    </>
+    <EmptyState
+      icon="sliders"
+      title="Widen your difficulty"
+      body={whyNoSuggestions(state)}
+    >
+      <Button
+        variant="outline"
+        label="Open Settings"
+        onPress={() => router.navigate('/settings')}
+      />
+    </EmptyState>
   );
 }

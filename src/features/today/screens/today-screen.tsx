@@ -1,39 +1,66 @@
+import { router } from 'expo-router';
 import { type ReactNode } from 'react';
 
-import { Screen } from '@/components/screen';
-import { recentlyIncomplete } from '@/domain/attempts/incomplete';
-import { openPredictions } from '@/domain/attempts/predictions';
+import { pathTo, Screen } from '@/components/screen';
+import { LineLink } from '@/components/ui';
+import { openPrediction } from '@/domain/attempts/predictions';
 import { currentQuest } from '@/domain/quests/current-quest';
+import { todaysPrompt } from '@/domain/today/prompt';
+import { plural } from '@/domain/words/labels';
 import { CheckInBanner } from '@/features/check-in';
-import { IncompleteRow } from '@/features/evidence';
-import { LockScreenNotice } from '@/features/quests';
+import { LockScreenNotice, OwnAskButton } from '@/features/quests';
 import { useJournalState } from '@/store/hooks';
 
 import { CurrentQuestCard } from '../components/current-quest-card';
-import { PredictionRow } from '../components/prediction-row';
-import { Suggestions } from '../components/suggestions';
+import { DoneToday } from '../components/done-today';
+import { PromptCard } from '../components/prompt-card';
+import { SkippedYesterday, Suggestions } from '../components/suggestions';
 import { TodayHeader } from '../components/today-header';
+import { WaitingList } from '../components/waiting-list';
+import { useUnfinishedAttempts } from '../hooks/use-unfinished-attempts';
 
+/** Above the suggestions come at most the banner, one card and one prompt. */
 export function TodayScreen(): ReactNode {
   const state = useJournalState();
+  const { journal, today } = state;
+  const unfinished = useUnfinishedAttempts();
   const current = currentQuest(state);
-  const predictions = openPredictions(state.journal);
-  const ofCurrent = predictions.find((each) => each.questId === current?.id);
+  const prompt = todaysPrompt(state);
+  const done = journal.attempts.range(today);
+  const latest = done.at(-1);
+  const card = current ?? latest;
   return (
-    <Screen>
-      <TodayHeader />
+    <Screen topKey={`${card?.id} ${journal.settings.currentQuestSetAt}`}>
+      <TodayHeader isCrowded={current !== undefined && prompt !== undefined} />
       <CheckInBanner />
-      {current && <CurrentQuestCard quest={current} prediction={ofCurrent} />}
-      {current && <LockScreenNotice />}
-      {predictions
-        .filter((prediction) => prediction !== ofCurrent)
-        .map((prediction) => (
-          <PredictionRow key={prediction.questId} prediction={prediction} />
-        ))}
-      {recentlyIncomplete(state).map((attempt) => (
-        <IncompleteRow key={attempt.id} attempt={attempt} />
-      ))}
+      {current ? (
+        <CurrentQuestCard
+          quest={current}
+          prediction={openPrediction(journal, current.id)}
+          isHalfWritten={unfinished.some(
+            ({ questId }) => questId === current.id
+          )}
+        />
+      ) : (
+        latest && <DoneToday latest={latest} others={done.length - 1} />
+      )}
+      {prompt ? (
+        <PromptCard prompt={prompt} />
+      ) : (
+        current && <LockScreenNotice />
+      )}
       <Suggestions />
+      <OwnAskButton />
+      {current && latest && (
+        <LineLink
+          icon="check-circle"
+          title={`Done today · ${plural(done.length, 'attempt')}`}
+          onPress={() => router.navigate(pathTo('day', today))}
+        />
+      )}
+      {prompt && current && <LockScreenNotice />}
+      <WaitingList unfinished={unfinished} shownAbove={card?.id} />
+      <SkippedYesterday />
     </Screen>
   );
 }

@@ -1,0 +1,1 @@
+export { QuestAttemptsScreen as default } from '@/features/quest-detail';

@@ -1,0 +1,45 @@
+import { router } from 'expo-router';
+import { type ReactNode } from 'react';
+import { View } from 'react-native';
+
+import { pathTo } from '@/components/screen';
+import {
+  Caption,
+  Glyph,
+  Heading,
+  type IconName,
+  LinkCard,
+  Text,
+} from '@/components/ui';
+import { type NextStep } from '@/domain/attempts/next-steps';
+
+const LOOKS: Record<NextStep['kind'], { label: string; icon: IconName }> = {
+  smaller: { label: 'A smaller step, another day', icon: 'minimize-2' },
+  again: { label: 'Again, with someone new', icon: 'repeat' },
+  up: { label: 'One step up', icon: 'trending-up' },
+};
+
+export function NextSteps({ steps }: { steps: NextStep[] }): ReactNode {
+  if (steps.length === 0)
+    return (
+      <Text tone="muted">
+        {"There's nothing more you need to do about this one."}
+      </Text>
+    );
+  return (
+    <View role="group" aria-label="What next?" className="gap-2.5">
+      <Heading>What next?</Heading>
+      {steps.map(({ kind, quest }) => (
+        <LinkCard
+          key={kind}
+          className="px-3"
+          leading={<Glyph name={LOOKS[kind].icon} />}
+          onPress={() => router.navigate(pathTo('quest', quest.id))}
+        >
+          <Text variant="strong">{LOOKS[kind].label}</Text>
+          <Caption>{quest.title}</Caption>
+        </LinkCard>
+      ))}
+    </View>
+  );
+}
