@@ -42,6 +42,7 @@ export async function openPreview(): Promise<Preview> {
       openDrafts(services.storage).destroy();
       journalStorage.destroy();
       journalStorage.save(sampleJournal({ size, seed, today }));
+      journalStorage.flush();
       await values.close();
     },
   };

@@ -29,7 +29,7 @@ test('wrong backup and half an import: both counts show first, and a failure lea
   await app.loadSample(200);
   const before = await app.stored();
   await app.sees(
-    'Backup file last made on 21 January 2027. It is safe only if you saved it off this phone.'
+    'Share sheet last opened on 21 January 2027. You have a backup only if you saved or sent the file.'
   );
   await app.upload('Import backup', THREE_ATTEMPTS);
   await expect(
@@ -39,12 +39,12 @@ test('wrong backup and half an import: both counts show first, and a failure lea
   await app.page.evaluate(() => {
     const { setItem } = Storage.prototype;
     Storage.prototype.setItem = function (key, value) {
-      if (key.includes(':stamps/')) throw new Error('No space left');
+      if (key.includes(':stamps/')) throw new TypeError('A planted fault');
       setItem.call(this, key, value);
     };
   });
   await app.tap('Replace my data');
-  await app.sees("That couldn't be saved");
+  await app.sees("It's a fault in Daresay");
   expect(await app.stored()).toEqual(before);
 });
 
@@ -55,13 +55,15 @@ test('a newer backup, or a newer store, asks for an update', async ({
   await app.open();
   await app.upload(
     'Restore from a backup',
-    THREE_ATTEMPTS.replace('"schemaVersion":1', '"schemaVersion":2')
+    THREE_ATTEMPTS.replace('"schemaVersion":1', '"schemaVersion":99')
   );
   await app.sees('Update Daresay to open this backup');
 
-  await page.evaluate(() =>
-    localStorage.setItem('journal-a:root', '{"schemaVersion":2}')
-  );
+  await app.phone((phone) => {
+    phone.setInFront(false);
+    for (const name of ['journal-a', 'journal-b'])
+      localStorage.setItem(`${name}:root`, '{"schemaVersion":99}');
+  });
   await app.open('/log');
   await app.sees('Please update Daresay');
 });
@@ -78,6 +80,7 @@ test('damaged store: the second copy opens, and with both damaged what can be re
   await app.sees("Your journal didn't open");
   await app.open(`/quest/${TABLE.id}`);
   await expect(app.role('group', 'Attempts: Readable 23')).toBeVisible();
+  await app.sees("1 attempt couldn't be read.");
   await app.upload(
     'Import a backup',
     await app.download('Export what can be read')
@@ -94,6 +97,43 @@ test('from recovery, starting again needs the typed word', async ({ app }) => {
   await app.type('Type DELETE to confirm', 'delete');
   await app.tap('Delete everything');
   await app.sees('Start with one small ask');
+});
+
+test('files that cannot be read are not a fresh install, and open on Try again', async ({
+  app,
+  page,
+}) => {
+  await app.loadSample(24);
+  const files = await app.phone((phone) => {
+    phone.setInFront(false);
+    const all = { ...localStorage };
+    for (const name of ['journal-a', 'journal-b'])
+      phone.services.storage.mmkv(name).loseChecksum();
+    return all;
+  });
+  await app.open();
+  await app.sees("Daresay can't read its files");
+
+  await page.evaluate((all) => void Object.assign(localStorage, all), files);
+  await app.tap('Try again');
+  await app.sees('Within reach today');
+  expect((await app.stored()).attempts).toHaveLength(24);
+});
+
+test('import and Delete all data say that drafts and waiting watch taps go too', async ({
+  app,
+}) => {
+  await app.onboard();
+  await app.fillAttempt(TABLE);
+  await app.open('/settings');
+  await app.upload('Import backup', THREE_ATTEMPTS);
+  await app.sees('Your unfinished draft goes too.');
+  await app.tap('Cancel');
+
+  await app.tap('Delete all data');
+  await app.sees(
+    'Unfinished drafts go too, and so do watch taps still on their way.'
+  );
 });
 
 test('a render error gets a calm screen from which export works', async ({

@@ -40,11 +40,13 @@ export function testApp({
   values = new Map(),
   sample = 0,
   effects = false,
+  freeBytes = Infinity,
 } = {}) {
   jest.useFakeTimers({ now: Date.parse(at) });
   const { files, backupFiles } = fakeBackupFiles();
   const phone = createPhone({ values, backupFiles });
   phone.world.setState({ zone });
+  phone.services.storage.disk.freeBytes = freeBytes;
   if (sample) {
     new JournalStorage(phone.services.storage).save(
       sampleJournal({ size: sample, seed: 3, today: at.slice(0, 10) })

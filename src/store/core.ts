@@ -5,8 +5,9 @@ import { type Journal, type Moment } from '@/domain/journal/journal';
 import { planDay } from '@/domain/quests/suggestions';
 import { type Services } from '@/services/services';
 
-import { type AppState, AT_START } from './app-state';
+import { type AppState, AT_START, type Toast } from './app-state';
 import { type Drafts, openDrafts } from './drafts';
+import { describeFailure } from './storage/describe-failure';
 import { JournalStorage } from './storage/journal-storage';
 import { succeeds } from './succeeds';
 
@@ -19,7 +20,9 @@ export type Core = {
   journalStorage: JournalStorage;
   drafts: Drafts;
   moment(): Moment;
-  /** Stores a journal, whatever lay there before, and only then shows it. */
+  /** Reads the stored journal again, as at the start. */
+  reopen(): void;
+  /** Stores a journal in place of an open or damaged one, and only then shows it. */
   replace(journal: Journal): boolean;
   /** One pure transition, then one write. When it fails, nothing changes and the person is told. */
   commit(change: Change): boolean;
@@ -28,6 +31,7 @@ export type Core = {
    * It shows at once, and is stored by `flush` or with the next save.
    */
   commitLater(change?: Change): void;
+  /** Makes all that is shown outlive a power cut. Too slow for a tap. */
   flush(): void;
   /** Call before the file picker opens: watch taps taken in from then on outlive the import. */
   beginImport(): void;
@@ -37,8 +41,10 @@ export type Core = {
   showError(text: string): false;
 };
 
-const SAVE_FAILED =
-  "That couldn't be saved, so nothing has changed. Free up some space on your phone and try again.";
+const OPENED_OLDER: Toast = {
+  text: "Your latest changes couldn't be read, so your journal has opened at an earlier save. Check your Log for anything missing.",
+  isError: true,
+};
 
 export function createCore(services: Services): Core {
   const journalStorage = new JournalStorage(services.storage);
@@ -52,14 +58,18 @@ export function createCore(services: Services): Core {
     };
   }
 
+  function open(): Pick<AppState, 'status' | 'journal' | 'toast'> {
+    const { status, journal, isOlder } = journalStorage.open();
+    return { status, journal, toast: isOlder ? OPENED_OLDER : null };
+  }
+
   const state = createStore<AppState>(() => ({
-    ...journalStorage.open(),
     today: moment().today,
     wallClock: services.clock.wallClock(),
     ...AT_START,
+    ...open(),
   }));
 
-  let hasUnsavedChanges = false;
   let beforeImport: Journal | undefined;
 
   function showError(text: string): false {
@@ -67,14 +77,21 @@ export function createCore(services: Services): Core {
     return false;
   }
 
-  function replace(changed: Journal): boolean {
-    const { today } = moment();
-    const { packs, status } = state.getState();
-    const journal = planDay({ journal: changed, today, packs });
-    if (status === 'newer' || !succeeds(() => journalStorage.save(journal))) {
-      return showError(SAVE_FAILED);
+  function save(change: Change): boolean {
+    const { journal: before, packs } = state.getState();
+    const now = moment();
+    const { today } = now;
+    let journal: Journal;
+    try {
+      const changed = change(before, now);
+      if (changed === before) return true;
+      journal = planDay({ journal: changed, today, packs });
+      journalStorage.save(journal);
+    } catch (error) {
+      return showError(
+        `That couldn't be saved, so nothing has changed. ${describeFailure(error)}`
+      );
     }
-    hasUnsavedChanges = false;
     state.setState({ journal, today, status: 'open', toast: null });
     return true;
   }
@@ -85,13 +102,12 @@ export function createCore(services: Services): Core {
     journalStorage,
     drafts: openDrafts(services.storage),
     moment,
-    replace,
-    commit(change) {
-      const { journal, status } = state.getState();
-      if (status !== 'open') return false;
-      const changed = change(journal, moment());
-      return changed === journal || replace(changed);
+    reopen: () => state.setState(open()),
+    replace(journal) {
+      const { status } = state.getState();
+      return (status === 'open' || status === 'damaged') && save(() => journal);
     },
+    commit: (change) => state.getState().status === 'open' && save(change),
     commitLater(change) {
       const { journal, packs, status } = state.getState();
       if (status !== 'open') return;
@@ -99,15 +115,16 @@ export function createCore(services: Services): Core {
       const { today } = now;
       const changed = change?.(journal, now) ?? journal;
       const planned = planDay({ journal: changed, today, packs });
-      hasUnsavedChanges ||= planned !== journal;
       state.setState({ journal: planned, today });
     },
     flush() {
-      succeeds(() => {
-        if (hasUnsavedChanges) journalStorage.save(state.getState().journal);
-        else journalStorage.mend();
-        hasUnsavedChanges = false;
-      });
+      const { journal, status } = state.getState();
+      if (status !== 'open') return;
+      succeeds(() => journalStorage.save(journal));
+      journalStorage.flush();
+      for (const file of services.storage.openFiles()) {
+        succeeds(() => file.flush());
+      }
     },
     beginImport() {
       beforeImport = state.getState().journal;

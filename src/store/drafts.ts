@@ -2,7 +2,7 @@ import { type DraftFields } from '@/domain/journal/forms';
 import { isRecord, parseJson } from '@/domain/journal/json';
 import { type Storage } from '@/services/storage/storage';
 
-import { succeeds } from './succeeds';
+import { succeeds, unlessFails } from './succeeds';
 
 export type DraftKind = keyof DraftFields;
 
@@ -24,28 +24,34 @@ export type Drafts = {
   destroy(): void;
 };
 
+const PAUSE_MS = 2_000;
+
 /** Drafts have a file of their own, so that typing never touches the journal. */
 export function openDrafts(storage: Storage): Drafts {
   const file = storage.open('drafts');
+  let timer: ReturnType<typeof setTimeout> | undefined;
+
+  function flushAfterPause(): void {
+    clearTimeout(timer);
+    timer = setTimeout(() => succeeds(() => file.flush()), PAUSE_MS);
+  }
+
   return {
     read<Kind extends DraftKind>(key: DraftKey<Kind>) {
-      let value: unknown;
-      succeeds(() => (value = parseJson(file.get(key))));
+      const value = parseJson(unlessFails(() => file.get(key)));
       return isRecord(value) ? (value as Draft<Kind>) : undefined;
     },
-    write: (key, fields) =>
-      succeeds(() =>
+    write(key, fields) {
+      flushAfterPause();
+      return succeeds(() =>
         Object.keys(fields).length > 0
           ? file.set(key, JSON.stringify(fields))
           : file.remove(key)
-      ),
+      );
+    },
     remove: (...keys) =>
       keys.forEach((key) => succeeds(() => file.remove(key))),
-    keys() {
-      let keys: string[] = [];
-      succeeds(() => (keys = file.keys()));
-      return keys as DraftKey[];
-    },
+    keys: () => (unlessFails(() => file.keys()) ?? []) as DraftKey[],
     destroy: () => file.destroy(),
   };
 }

@@ -1,11 +1,39 @@
-import { type Journal, type JournalState } from '../journal/journal';
+import { recordAttempt } from '../attempts/record-attempt';
+import { findAttempt } from '../evidence/evidence';
+import {
+  type Journal,
+  type JournalState,
+  type Tables,
+} from '../journal/journal';
+import { type Attempt } from '../journal/model';
 import { clearCurrent, currentQuest } from '../quests/current-quest';
 import { type Backup } from './read-backup';
 
-/** The backup's journal, with what belongs to this phone carried over. */
+/** Gives back the stamp of any day that has an attempt and has lost it. */
+export function stampEveryAttempt(tables: Tables): Tables {
+  const stamped = new Set(tables.stamps.rows().map(({ date }) => date));
+  let { stamps } = tables;
+  for (const { id, date } of tables.attempts.rows()) {
+    if (!stamped.has(date)) stamps = stamps.put({ date, firstAttemptId: id });
+    stamped.add(date);
+  }
+  return { ...tables, stamps };
+}
+
+const tapsSince = (before: Journal, journal: Journal): Attempt[] =>
+  journal.receipts
+    .rows()
+    .filter(({ id }) => !before.receipts.get(id))
+    .flatMap(({ id }) => findAttempt(journal, id) ?? []);
+
+/**
+ * The backup's journal, with what belongs to this phone carried over, and the
+ * watch taps that have arrived since `beforeImport`, unseen behind the question.
+ */
 export function restoreBackup(
   { journal, packs }: JournalState,
-  { settings, tables }: Backup
+  { settings, tables }: Backup,
+  beforeImport: Journal
 ): Journal {
   const restored: Journal = {
     ...tables,
@@ -18,7 +46,11 @@ export function restoreBackup(
       liveUntil: null,
     },
   };
-  return settings.currentQuestId && !currentQuest({ journal: restored, packs })
-    ? clearCurrent(restored, settings.currentQuestId)
-    : restored;
+  const available =
+    settings.currentQuestId && !currentQuest({ journal: restored, packs })
+      ? clearCurrent(restored, settings.currentQuestId)
+      : restored;
+  return tapsSince(beforeImport, journal)
+    .filter(({ id }) => !findAttempt(available, id))
+    .reduce((each, tap) => recordAttempt(each, tap), available);
 }

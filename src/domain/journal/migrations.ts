@@ -22,12 +22,13 @@ function toFormat2(journal: RawJournal): RawJournal {
   const rehearsals = mapRows(journal.rehearsals, (rehearsal) =>
     deletedIds.has(rehearsal.questId) ? [] : [rehearsal]
   );
-  return { ...journal, quests, rehearsals, hiddenQuests: [] };
+  return { hiddenQuests: [], ...journal, quests, rehearsals };
 }
 
 /**
  * Step n takes format n to format n + 1. A released step never changes. It need
  * not mention a new field, which gets its default from the schema afterwards.
+ * It must leave later formats as they are, since a rescue may not know the format.
  */
 const MIGRATIONS: readonly ((journal: RawJournal) => RawJournal)[] = [
   toFormat2,

@@ -1,50 +1,31 @@
-import { createMMKV, type MMKV } from 'react-native-mmkv';
+import { File, Paths } from 'expo-file-system';
+import { type Configuration, createMMKV, type MMKV } from 'react-native-mmkv';
 
-import { type Storage } from './storage';
+import { createMmkvStorage } from './mmkv-storage';
+import { type Note, type Storage, StorageError } from './storage';
 
-// The largest memory page that iOS or Android uses.
-const PAGE_BYTES = 16 * 1024;
-const BLANK_KEY = '~blank';
+/** MMKV's own folder is the one that is kept out of system backups. */
+const inMmkvFolder = (name: string): File =>
+  new File(Paths.document, 'mmkv', name);
 
-/**
- * `deleteMMKV` is not safe on a file that has been opened. It frees the native
- * instance, while the listeners that `createMMKV` adds, which cannot be removed,
- * call that instance on the next foreground or memory warning.
- *
- * `clearAll` keeps the instance and cuts the file down to one memory page, but
- * leaves the old text in that page. The next value is written from the top of
- * the file, so a page of zeros covers it. That write also throws where the file
- * cannot be changed, which `clearAll` passes over in silence.
- */
-function wipe(file: MMKV): void {
-  file.clearAll();
-  file.set(BLANK_KEY, '\0'.repeat(PAGE_BYTES));
-  file.clearAll();
-  if (file.getAllKeys().length > 0) {
-    throw new Error(`Could not empty "${file.id}".`);
+/** MMKV would take a file whose checksum it cannot open for empty, and write over it. */
+function createIfReadable(configuration: Configuration): MMKV {
+  const checksum = inMmkvFolder(`${configuration.id}.crc`);
+  try {
+    if (checksum.exists) checksum.open().close();
+  } catch {
+    throw new StorageError('unreadable');
   }
+  return createMMKV(configuration);
 }
 
-export function createDeviceStorage(): Storage {
-  return {
-    open(id, options) {
-      const recoveryStrategy = options?.emptyIfDamaged
-        ? 'discard-on-error'
-        : 'recover-on-error';
-      let instance: MMKV | undefined;
-      const file = (): MMKV =>
-        (instance ??= createMMKV({ id, recoveryStrategy }));
-      return {
-        get: (key) => file().getString(key),
-        set: (key, value) => file().set(key, value),
-        remove: (key) => void file().remove(key),
-        // A kill in the middle of a wipe leaves the blank behind.
-        keys: () =>
-          file()
-            .getAllKeys()
-            .filter((key) => key !== BLANK_KEY),
-        destroy: () => wipe(file()),
-      };
-    },
-  };
-}
+const noteIn = (file: File): Note => ({
+  read: () => (file.exists ? file.textSync() : undefined),
+  write: (text) => file.write(text),
+  remove() {
+    if (file.exists) file.delete();
+  },
+});
+
+export const createDeviceStorage = (): Storage =>
+  createMmkvStorage(createIfReadable, noteIn(inMmkvFolder('journal-sequence')));

@@ -1,4 +1,4 @@
-import { QUEST, settle, testApp } from '@test/test-app';
+import { bytesOf, QUEST, settle, testApp } from '@test/test-app';
 
 import { questsFrom } from '@/domain/quests/catalog';
 
@@ -54,5 +54,37 @@ it('deletes every word, file, reminder and earlier watch tap, and keeps purchase
   await settle();
   expect([app.journal.attempts.size, app.world.inbox, app.state.packs]).toEqual(
     [0, [], ['career']]
+  );
+});
+
+describe('a watch tap outlives an import', () => {
+  it.each(['picker is open', 'file is checked', 'question is open'])(
+    'when it arrives while the %s, and an earlier one is replaced',
+    async (when) => {
+      const bytes = bytesOf(await testApp().exported());
+      const app = testApp({ effects: true });
+      async function tap(questId) {
+        app.actions.setCurrent(questId);
+        await settle();
+        app.phone.services.glance.logOnWatch('no');
+        await settle();
+      }
+      const tapIf = async (now) => now === when && tap(QUEST.professional3);
+      await tap(QUEST.boldness2);
+
+      const read = () => tapIf('file is checked').then(() => bytes);
+      app.phone.services.backupFiles.pick = () =>
+        tapIf('picker is open').then(() => ({ size: bytes.length, read }));
+      const { backup } = await app.actions.chooseBackup();
+      await tapIf('question is open');
+      expect(app.journal.attempts.size).toBe(2);
+      app.actions.importBackup(backup);
+      await settle();
+
+      expect(app.journal.attempts.rows()).toMatchObject([
+        { questId: QUEST.professional3, source: 'watch' },
+      ]);
+      expect(app.journal.stamps.size).toBe(1);
+    }
   );
 });

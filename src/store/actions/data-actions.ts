@@ -1,27 +1,28 @@
+import { describeMissing } from '@/domain/backup/missing-rows';
 import { type Backup } from '@/domain/backup/read-backup';
 import { restoreBackup } from '@/domain/backup/restore-backup';
 import { EMPTY_JOURNAL } from '@/domain/journal/empty-journal';
-import { type Journal, withDevice } from '@/domain/journal/journal';
+import { withDevice } from '@/domain/journal/journal';
 
 import { type Core } from '../core';
+import { describeFailure } from '../storage/describe-failure';
+import { type Rescue } from '../storage/rescue';
 import { succeeds } from '../succeeds';
 import { askToNotify } from './settings-actions';
+
+type Readable = Pick<Rescue, 'journal'> & Partial<Rescue>;
 
 export type DataActions = {
   importBackup(backup: Backup): boolean;
   deleteAllData(): boolean;
   reopen(): void;
-  /** The journal, or with both copies damaged, what can be read of it. */
-  readableJournal(): Journal;
+  readable(): Readable;
 };
 
-/** The journal, or with both copies damaged, what can be read of it. */
-export function readable({ state, journalStorage }: Core): {
-  journal: Journal;
-  unreadable?: string[];
-} {
+/** The journal, or when it did not open, what can be read of it. */
+export function readable({ state, journalStorage }: Core): Readable {
   const { status, journal } = state.getState();
-  return status === 'open' ? { journal } : journalStorage.salvage();
+  return status === 'open' ? { journal } : journalStorage.rescue();
 }
 
 export function dataActions(core: Core): DataActions {
@@ -30,29 +31,38 @@ export function dataActions(core: Core): DataActions {
 
   return {
     importBackup(backup) {
-      if (!core.replace(restoreBackup(state.getState(), backup))) return false;
+      const before = core.journalBeforeImport();
+      const restored = restoreBackup(state.getState(), backup, before);
+      if (!core.replace(restored)) return false;
+      journalStorage.eraseAtNextFlush();
       succeeds(drafts.destroy);
       state.setState({ justLoggedIds: [], reward: null });
-      core.showToast('Your journal is restored.');
+      if (backup.missing) {
+        core.showError(
+          `What could be read is restored. ${describeMissing(backup.missing)}`
+        );
+      } else {
+        core.showToast('Your journal is restored.');
+      }
       if (backup.settings.reminderTime) void askToNotify(core);
       return true;
     },
 
     deleteAllData() {
-      // The journal goes last: until it does, the person can see that nothing is gone and try again.
-      const erased = succeeds(() => {
+      try {
+        // The journal goes last: until it does, the person can see that nothing is gone and try again.
         backupFiles.clearCache();
         drafts.destroy();
         journalStorage.destroy();
-      });
-      if (!erased) {
-        return core.showError("Your data couldn't all be deleted. Try again.");
+      } catch (error) {
+        // The journal is still shown, so a copy that was emptied is written again.
+        core.flush();
+        return core.showError(
+          `Your data couldn't all be deleted. ${describeFailure(error)}`
+        );
       }
-      state.setState({
-        ...journalStorage.open(),
-        justLoggedIds: [],
-        reward: null,
-      });
+      core.reopen();
+      state.setState({ justLoggedIds: [], reward: null });
       core.commitLater((_, { at }) =>
         withDevice(EMPTY_JOURNAL, { erasedAt: at })
       );
@@ -62,10 +72,10 @@ export function dataActions(core: Core): DataActions {
       return true;
     },
 
-    readableJournal: () => readable(core).journal,
+    readable: () => readable(core),
 
     reopen() {
-      state.setState(journalStorage.open());
+      core.reopen();
       core.commitLater();
       if (state.getState().status !== 'open') {
         core.showError("The journal still can't be opened.");

@@ -1,58 +1,36 @@
+import {
+  cutShort,
+  diskOf,
+  everyMmkv,
+  flushedApp,
+  killAt,
+} from '@test/storage-faults';
 import { contents, form, QUEST, testApp } from '@test/test-app';
 
-/** Storage that breaks at one write or removal. */
-class FaultyValues extends Map {
-  breakAt(write, fault) {
-    Object.assign(this, { left: write, fault, hasBroken: false });
-  }
-
-  mend() {
-    this.fault = undefined;
-  }
-
-  get isDead() {
-    return this.hasBroken && this.fault.startsWith('a kill');
-  }
-
-  pass(key) {
-    if (!this.fault) return;
-    if (this.hasBroken ? this.fault === 'one thrown error' : this.left-- > 0)
-      return;
-    if (!this.hasBroken && this.fault === 'a kill that costs the whole file') {
-      const file = key.split(':')[0];
-      for (const each of [...this.keys()])
-        if (each.startsWith(file)) super.delete(each);
-    }
-    this.hasBroken = true;
-    throw new Error(this.fault);
-  }
-
-  set(key, value) {
-    this.pass(key);
-    return super.set(key, value);
-  }
-
-  delete(key) {
-    this.pass(key);
-    return super.delete(key);
-  }
-}
-
-const FAULTS = [
-  'one thrown error',
-  'a disk that stays full',
-  'a kill',
-  'a kill that costs the whole file',
-];
+/** Each breaks `work` at one step, and is false when there was no such step. */
+const FAULTS = {
+  'one thrown error'(app, step, work) {
+    let left = step;
+    diskOf(app).onStep = () => {
+      if (left-- === 0) throw new Error('A fault');
+    };
+    work();
+    diskOf(app).onStep = () => {};
+    return left < 0;
+  },
+  'a kill': killAt,
+  'a power cut'(app, step, work) {
+    const wasCut = killAt(app, step, work);
+    everyMmkv(app).forEach((file) => file.cutPower());
+    return wasCut;
+  },
+};
 
 const STARTS = {
   'two whole copies': () => {},
-  'the first copy damaged': (values) => values.set('journal-a:root', '{'),
+  'the first copy damaged': (values) => cutShort({ values }, 'journal-a:root'),
   'the second copy damaged': (values) =>
-    values.set(
-      [...values.keys()].find((key) => key.startsWith('journal-b:attempts')),
-      '[{'
-    ),
+    cutShort({ values }, 'journal-b:attempts'),
 };
 
 let stored;
@@ -70,15 +48,17 @@ const CHANGES = {
 };
 
 beforeAll(async () => {
-  stored = testApp({ sample: 130 }).values;
+  stored = flushedApp(8).values;
   const other = testApp({ sample: 3 });
   ({ backup } = await other.choose(await other.exported()));
 });
 
 function open(start) {
-  const values = new FaultyValues(stored);
+  const values = new Map(stored);
   STARTS[start](values);
   const app = testApp({ values });
+  // The first flush of a launch has many more steps, which are tested with removed text.
+  app.phone.services.storage.openFiles().forEach((file) => file.flush());
   let ids = 0;
   app.phone.services.newId = () => `id-${ids++}`;
   return app;
@@ -86,47 +66,53 @@ function open(start) {
 
 describe.each(Object.keys(STARTS))('from %s', (start) => {
   describe.each(Object.keys(CHANGES))('%s', (change) => {
-    it.each(FAULTS)(
-      'is all or nothing with %s at each write in turn',
+    it.each(Object.keys(FAULTS))(
+      'is all or nothing with %s at each step of it and its flush',
       (fault) => {
         const clean = open(start);
         const states = [JSON.stringify(contents(clean.journal))];
         CHANGES[change](clean);
         states.push(JSON.stringify(contents(clean.journal)));
         const which = (app) =>
-          ['old', 'new'][
-            states.indexOf(JSON.stringify(contents(app.journal)))
-          ] ?? 'torn';
+          app.state.status === 'damaged'
+            ? 'recovery'
+            : (['old', 'new'][
+                states.indexOf(JSON.stringify(contents(app.journal)))
+              ] ?? 'torn');
 
         const seen = new Set();
-        for (let write = 0; ; write++) {
+        for (let step = 0; ; step++) {
           const app = open(start);
-          app.values.breakAt(write, fault);
-          const told = CHANGES[change](app) ? 'new' : 'old';
-          if (!app.values.hasBroken) break;
-          const { isDead } = app.values;
+          let told;
+          const work = () => {
+            told = CHANGES[change](app) ? 'new' : 'old';
+            app.actions.flush();
+          };
+          if (!FAULTS[fault](app, step, work)) break;
           expect(which(app)).toBe(told);
 
-          app.values.mend();
+          const isTorn = everyMmkv(app).some((file) => file.failsChecksum);
           app.restart();
           // A killed app told the person nothing, so either journal is right.
-          expect(isDead ? ['old', 'new'] : [told]).toContain(which(app));
+          const right = fault === 'one thrown error' ? [told] : ['old', 'new'];
+          // The torn copy may then be the only one with the newest rows.
+          if (fault === 'a power cut' && isTorn) right.push('recovery');
+          expect(right).toContain(which(app));
           seen.add(which(app));
         }
-        expect([...seen]).toEqual(['old', 'new']);
+        expect(seen).toContain('new');
       }
     );
   });
 });
 
-it.each(FAULTS)(
+it.each(Object.keys(FAULTS))(
   'never mistakes %s in the very first save for damage',
   (fault) => {
-    for (let write = 0; write < 12; write++) {
-      const app = testApp({ values: new FaultyValues([['other:key', '']]) });
-      app.values.breakAt(write, fault);
-      CHANGES.import(app);
-      app.values.mend();
+    let hasBroken = true;
+    for (let step = 0; hasBroken; step++) {
+      const app = testApp({ values: new Map([['other:key', '']]) });
+      hasBroken = FAULTS[fault](app, step, () => CHANGES.import(app));
       app.restart();
       expect(app.state.status).toBe('open');
       expect([0, 3]).toContain(app.journal.attempts.size);

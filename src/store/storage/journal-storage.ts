@@ -1,161 +1,177 @@
 import { EMPTY_JOURNAL } from '@/domain/journal/empty-journal';
 import { type Journal, TABLE_NAMES } from '@/domain/journal/journal';
 import { SCHEMA_VERSION } from '@/domain/journal/migrations';
-import { type Page } from '@/domain/journal/table';
-import { type KeyValues, type Storage } from '@/services/storage/storage';
+import { type Note, type Storage } from '@/services/storage/storage';
 
-import { succeeds } from '../succeeds';
+import { succeeds, unlessFails } from '../succeeds';
+import { Copy, type CopyIndex } from './copy';
 import {
-  COPY_NAMES,
+  type PageKey,
   pageKey,
-  pageNumber,
+  pagesChecksum,
   type Root,
-  ROOT_KEY,
+  rootText,
   type StoredJournal,
 } from './layout';
-import { newestFirst, readHeader, readWhole } from './read-copies';
-import { type Salvage, salvage } from './salvage';
+import { isNewerFormat, readNewestState } from './read-copies';
+import { type Rescue, rescue } from './rescue';
 
-export type JournalStatus = 'open' | 'damaged' | 'newer';
+export type JournalStatus = 'open' | 'damaged' | 'unreadable' | 'newer';
 
-/** `holds` is null while what the file holds is not known for sure. */
-type Copy = { file: KeyValues; holds: StoredJournal | null };
+export type Opened = {
+  status: JournalStatus;
+  journal: Journal;
+  /** A later state is known to have been saved, and nothing is left of it. */
+  isOlder?: boolean;
+};
 
-type Texts = Map<Page<unknown>, string>;
-
-function sweep(file: KeyValues, image: StoredJournal): void {
-  const listed = new Set([ROOT_KEY]);
-  image.pages.forEach(({ key }) => listed.add(key));
-  for (const key of file.keys()) if (!listed.has(key)) file.remove(key);
-}
+// More than an unread copy can be ahead, so that it does not win when it comes back.
+const LEAP = 100_000;
 
 /**
- * Keeps the journal in two files, written in turn, because a kill in the middle
- * of a write can cost MMKV a whole file. One is whole at every moment.
+ * Keeps the journal in two files, written and flushed in turn, because a kill
+ * while MMKV compacts can cost a whole file. See docs/storage.md.
  */
 export class JournalStorage {
-  private readonly copies: [Copy, Copy];
-  private saved: StoredJournal | null = null;
-  private sequence = 0;
-  private lastPage = 0;
+  private readonly copies: Copy[];
+  private readonly note: Note;
+  /** The last state saved in today's format. */
+  private saved?: { journal: Journal; stored: StoredJournal };
+  /** Pages and roots are numbered from this one count. */
+  private lastNumber = 0;
+  private notedSequence?: string;
 
   constructor(storage: Storage) {
-    // The first copy wins a tie, so it must never hand back a value that failed
-    // its checksum. The second keeps whatever can be read, for a rescue.
-    const [a, b] = COPY_NAMES;
+    this.note = storage.sequenceNote;
+    // With no note this may be format 1, which has only MMKV's checksum to go by.
+    const emptyIfDamaged = unlessFails(this.note.read) === undefined;
     this.copies = [
-      { file: storage.open(a, { emptyIfDamaged: true }), holds: null },
-      { file: storage.open(b), holds: null },
+      new Copy(storage.open('journal-a', { emptyIfDamaged })),
+      new Copy(storage.open('journal-b')),
     ];
   }
 
-  /** Opens the newer whole copy, and writes nothing. */
-  open(): { status: JournalStatus; journal: Journal } {
-    this.saved = null;
-    for (const copy of this.copies) copy.holds = null;
-    const headers = newestFirst(
-      this.copies.map(({ file }) => readHeader(file))
-    );
-    if (headers.some((each) => each.isNewer)) {
+  /** Changes nothing that is stored. */
+  open(): Opened {
+    this.saved = undefined;
+    this.notedSequence = unlessFails(this.note.read);
+    const flushed = Number(this.notedSequence) || 0;
+    const indexes = this.readIndexes();
+    const hasUnreadCopy = indexes.length < this.copies.length;
+    if (isNewerFormat(indexes)) {
       return { status: 'newer', journal: EMPTY_JOURNAL };
     }
-    this.sequence = headers[0]?.root?.sequence ?? 0;
-    this.lastPage = headers
-      .flatMap((each) => each.keys ?? [])
-      .reduce((last, key) => Math.max(last, pageNumber(key)), 0);
+    const numbers = indexes.map(({ lastNumber }) => lastNumber);
+    this.lastNumber = Math.max(
+      this.lastNumber,
+      Math.max(flushed, ...numbers) + (hasUnreadCopy ? LEAP : 0)
+    );
 
-    if (headers.every((each) => each.keys?.length === 0)) {
-      this.saved = this.imageOf(EMPTY_JOURNAL, new Map());
-      return { status: 'open', journal: EMPTY_JOURNAL };
+    if (indexes.every(({ isEmpty }) => isEmpty)) {
+      const status = hasUnreadCopy || flushed > 0 ? 'unreadable' : 'open';
+      return { status, journal: EMPTY_JOURNAL };
     }
-    for (const each of headers) {
-      const whole = readWhole(each);
-      if (!whole) continue;
-      this.saved = whole.image;
-      for (const copy of this.copies) {
-        if (copy.file === each.file) copy.holds = whole.image;
-      }
-      return { status: 'open', journal: whole.journal };
+    const reading = readNewestState(indexes);
+    const newest = Math.max(flushed, indexes[0]?.root?.sequence ?? 0);
+    const isOlder = reading && reading.root.sequence < newest;
+    if (!reading || (isOlder && hasUnreadCopy)) {
+      return { status: 'damaged', journal: EMPTY_JOURNAL };
     }
-    return { status: 'damaged', journal: EMPTY_JOURNAL };
+    if (reading.root.schemaVersion === SCHEMA_VERSION) this.saved = reading;
+    return { status: 'open', journal: reading.journal, isOlder };
   }
 
-  /** Brings a copy that is behind or damaged level with the other. */
-  mend(): void {
-    for (const copy of this.copies) {
-      if (this.saved) this.write(copy, this.saved);
-    }
-  }
-
-  /** All or nothing: throws with the old journal whole, or returns with the new one stored. */
+  /** All or nothing: throws with the old journal whole, or returns with the new one in at least one copy. */
   save(journal: Journal): void {
-    this.mend();
-    const texts: Texts = new Map();
-    const image = this.imageOf(journal, texts);
-    const [first, second] = this.copies;
-    this.write(first, image, texts);
-    this.saved = image;
-    succeeds(() => this.write(second, image, texts));
+    if (journal === this.saved?.journal) return;
+    const newPages = new Map<PageKey, string>();
+    const stored = this.layOut(journal, newPages);
+    const errors: unknown[] = [];
+    for (const copy of this.soundLast()) {
+      try {
+        copy.write(stored, newPages);
+      } catch (error) {
+        errors.push(error);
+      }
+    }
+    if (errors.length === this.copies.length) throw errors[0];
+    this.saved = { journal, stored };
   }
 
-  /** Wipes both files, since text outlives a removed key inside them. */
-  destroy(): void {
-    for (const copy of this.copies) {
-      copy.holds = null;
-      copy.file.destroy();
+  /** Repairs a copy that is behind or damaged, and makes the last save outlive a power cut. */
+  flush(): void {
+    if (!this.saved) return;
+    const { stored } = this.saved;
+    const flushed = this.soundLast()
+      .filter((copy) => succeeds(() => copy.write(stored)))
+      .filter((copy) => succeeds(() => copy.flush()));
+
+    const sequence = String(stored.sequence);
+    if (flushed.length === 0 || sequence === this.notedSequence) return;
+    if (succeeds(() => this.note.write(sequence))) {
+      this.notedSequence = sequence;
     }
   }
 
-  salvage(): Salvage {
-    return salvage(
-      newestFirst(this.copies.map(({ file }) => readHeader(file)))
+  eraseAtNextFlush(): void {
+    for (const { file } of this.copies) file.eraseAtNextFlush();
+  }
+
+  destroy(): void {
+    this.note.remove();
+    this.notedSequence = undefined;
+    for (const copy of this.copies) copy.destroy();
+  }
+
+  rescue(): Rescue {
+    return rescue(this.readIndexes());
+  }
+
+  /** Any write may compact a file, so a sound copy is put at risk only once the other is repaired. */
+  private soundLast(): Copy[] {
+    return [...this.copies].sort(
+      (a, b) => Number(a.isSound) - Number(b.isSound)
     );
   }
 
-  /** Writes the pages that the copy lacks, then its root, then drops what is no longer listed. */
-  private write(copy: Copy, image: StoredJournal, texts?: Texts): void {
-    const { file, holds } = copy;
-    if (holds === image) return;
-    copy.holds = null;
-    image.pages.forEach(({ key }, page) => {
-      if (holds ? holds.pages.has(page) : this.copiesAgree(key)) return;
-      file.set(key, texts?.get(page) ?? JSON.stringify(page));
-    });
-    if (holds || file.get(ROOT_KEY) !== image.root) {
-      file.set(ROOT_KEY, image.root);
-    }
-    copy.holds = image;
-    succeeds(() => sweep(file, image));
+  /** The copies that can be read, newest first. */
+  private readIndexes(): CopyIndex[] {
+    return this.copies
+      .flatMap((copy) => copy.readIndex() ?? [])
+      .sort((a, b) => (b.root?.sequence ?? -1) - (a.root?.sequence ?? -1));
   }
 
-  private copiesAgree(key: string): boolean {
-    const [a, b] = this.copies.map(({ file }) => file.get(key));
-    return a !== undefined && a === b;
-  }
-
-  /** Numbers the pages that are new since the last save, and puts their JSON in `texts`. */
-  private imageOf(journal: Journal, texts: Texts): StoredJournal {
+  /** Numbers the pages that are new since the last save, and puts their JSON in `newPages`. */
+  private layOut(
+    journal: Journal,
+    newPages: Map<PageKey, string>
+  ): StoredJournal {
     const pages: StoredJournal['pages'] = new Map();
-    const numbers = {} as Root['pages'];
+    const numbers: Root['pages'] = {};
+    const rowCounts: Root['rowCounts'] = {};
     for (const name of TABLE_NAMES) {
-      numbers[name] = journal[name].pages.map((page) => {
-        let stored = this.saved?.pages.get(page);
-        if (!stored) {
-          const number = ++this.lastPage;
-          texts.set(page, JSON.stringify(page));
-          stored = { number, key: pageKey(name, number) };
+      rowCounts[name] = journal[name].size;
+      numbers[name] = journal[name].pages.map((rows) => {
+        let page = this.saved?.stored.pages.get(rows);
+        if (!page) {
+          const text = JSON.stringify(rows);
+          page = pageKey(name, ++this.lastNumber, text);
+          newPages.set(page, text);
         }
-        pages.set(page, stored);
-        return stored.number;
+        pages.set(rows, page);
+        return page.number;
       });
     }
+    const sequence = ++this.lastNumber;
     const root: Root = {
       schemaVersion: SCHEMA_VERSION,
-      sequence: ++this.sequence,
+      sequence,
       settings: journal.settings,
       device: journal.device,
       pages: numbers,
+      rowCounts,
+      pagesChecksum: pagesChecksum(pages),
     };
-    return { root: JSON.stringify(root), pages };
+    return { sequence, rootText: rootText(root), pages };
   }
 }

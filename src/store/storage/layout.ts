@@ -1,15 +1,18 @@
-import { isRecord } from '@/domain/journal/json';
-import { SCHEMA_VERSION } from '@/domain/journal/migrations';
+import { isRecord, parseJson } from '@/domain/journal/json';
 import {
   type DeviceState,
   type Settings,
   type TableName,
 } from '@/domain/journal/model';
 import { type Page } from '@/domain/journal/table';
+import { type KeyValues } from '@/services/storage/storage';
 
-export const COPY_NAMES = ['journal-a', 'journal-b'] as const;
+import { checksum, checksumOfText } from './checksum';
 
 export const ROOT_KEY = 'root';
+
+/** In a copy that is being written with no root: pages above this number belong to no finished save. */
+export const LIMIT_KEY = 'limit';
 
 /** The one value that a save replaces. Until it is written, new pages count for nothing. */
 export type Root = {
@@ -17,38 +20,84 @@ export type Root = {
   sequence: number;
   settings: Settings;
   device: DeviceState;
-  pages: Record<TableName, number[]>;
+  pages: Record<string, number[]>;
+  /** So that a rescue can say what is missing. Not in format 1. */
+  rowCounts?: Partial<Record<TableName, number>>;
+  /** Ties the root to these very pages, and not just to their numbers. Not in format 1. */
+  pagesChecksum?: number;
 };
 
-/** A page's number is never given to other rows, so its key means the same in both copies. */
-export type StoredPage = { number: number; key: string };
+/** Format 1 has no checksum. */
+export type PageKey = {
+  key: string;
+  table: string;
+  number: number;
+  checksum?: number;
+};
 
 /** One state of the journal, as it lies in a copy. */
 export type StoredJournal = {
-  root: string;
-  pages: Map<Page<unknown>, StoredPage>;
+  sequence: number;
+  rootText: string;
+  pages: Map<Page<unknown>, PageKey>;
 };
 
-export const pageKey = (table: TableName, number: number): string =>
-  `${table}/${number}`;
+export function pageKey(table: string, number: number, text: string): PageKey {
+  const sum = checksumOfText(text, number);
+  return { key: `${table}/${number}/${sum}`, table, number, checksum: sum };
+}
 
-export const pageNumber = (key: string): number =>
-  Number(key.slice(key.indexOf('/') + 1)) || 0;
+export function parsePageKey(key: string): PageKey | undefined {
+  const match = /^(\w+)\/(\d+)(?:\/(\d+))?$/.exec(key);
+  if (!match) return undefined;
+  const sum = match[3] === undefined ? undefined : Number(match[3]);
+  return { key, table: match[1]!, number: Number(match[2]), checksum: sum };
+}
 
-export const isNewerRoot = (value: unknown): boolean =>
-  isRecord(value) && Number(value.schemaVersion) > SCHEMA_VERSION;
+export function passesChecksum(file: KeyValues, page: PageKey): boolean {
+  const bytes = file.getBytes(page.key);
+  return bytes !== undefined && checksum(bytes, page.number) === page.checksum;
+}
 
-/** Only the outline is checked: the app wrote the rest, and checking it would slow each start. */
-export function isRoot(value: unknown): value is Root {
-  if (!isRecord(value)) return false;
-  const { schemaVersion, sequence, settings, device, pages } = value;
-  return (
-    Number(schemaVersion) >= 1 &&
-    Number(schemaVersion) <= SCHEMA_VERSION &&
-    typeof sequence === 'number' &&
-    isRecord(settings) &&
-    isRecord(device) &&
-    isRecord(pages) &&
-    Object.values(pages).every(Array.isArray)
-  );
+/** The page's rows, unless it is missing or damaged. */
+export function readPage(
+  file: KeyValues,
+  page: PageKey
+): unknown[] | undefined {
+  if (page.checksum !== undefined && !passesChecksum(file, page)) {
+    return undefined;
+  }
+  const rows = parseJson(file.get(page.key));
+  return Array.isArray(rows) && rows.length > 0 ? rows : undefined;
+}
+
+export function pagesChecksum(pages: StoredJournal['pages']): number {
+  let sum = 0;
+  pages.forEach((page) => (sum ^= page.checksum ?? 0));
+  return sum;
+}
+
+/** Every later format must keep this checksum and `schemaVersion`, to be told from damage. */
+export function rootText(root: Root): string {
+  const text = JSON.stringify(root);
+  return `${text.slice(0, -1)},"checksum":${checksumOfText(text)}}`;
+}
+
+const isFormat1Root = (root: Record<string, unknown>): boolean =>
+  root.schemaVersion === 1 &&
+  typeof root.sequence === 'number' &&
+  isRecord(root.settings) &&
+  isRecord(root.device) &&
+  isRecord(root.pages) &&
+  Object.values(root.pages).every(Array.isArray);
+
+/** The root, unless it is damaged. Of a newer format's, only `schemaVersion` means anything. */
+export function checkRoot(value: unknown): Root | undefined {
+  if (!isRecord(value)) return undefined;
+  const { checksum: sum, ...root } = value;
+  const isRight =
+    sum === undefined
+      ? isFormat1Root(root)
+      : sum === checksumOfText(JSON.stringify(root));
+  return isRight ? (root as Root) : undefined;
 }

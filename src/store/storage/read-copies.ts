@@ -1,77 +1,83 @@
 import { buildTables, type Journal } from '@/domain/journal/journal';
-import { parseJson } from '@/domain/journal/json';
 import { SCHEMA_VERSION } from '@/domain/journal/migrations';
-import { type Rows, type TableName } from '@/domain/journal/model';
+import { type Rows } from '@/domain/journal/model';
 import { upgradeJournal } from '@/domain/journal/upgrade';
-import { type KeyValues } from '@/services/storage/storage';
 
-import {
-  isNewerRoot,
-  isRoot,
-  pageKey,
-  type Root,
-  ROOT_KEY,
-  type StoredJournal,
-} from './layout';
+import { unlessFails } from '../succeeds';
+import { type CopyIndex, lastNumberOf } from './copy';
+import { pagesChecksum, type Root, type StoredJournal } from './layout';
 
-/** What a copy says of itself, before any page is read. */
-export type CopyHeader = {
-  file: KeyValues;
-  /** Null when the file cannot be opened at all. */
-  keys: string[] | null;
-  root?: Root;
-  isNewer: boolean;
-};
+export type Reading = { journal: Journal; root: Root; stored: StoredJournal };
 
-export function readHeader(file: KeyValues): CopyHeader {
-  try {
-    const value = parseJson(file.get(ROOT_KEY));
-    return {
-      file,
-      keys: file.keys(),
-      root: isRoot(value) ? value : undefined,
-      isNewer: isNewerRoot(value),
-    };
-  } catch {
-    return { file, keys: null, isNewer: false };
-  }
-}
-
-export const newestFirst = (headers: CopyHeader[]): CopyHeader[] =>
-  [...headers].sort(
-    (a, b) => (b.root?.sequence ?? -1) - (a.root?.sequence ?? -1)
+/** The state that one copy's root lists, with each page from a copy where it is right. Throws if there is none. */
+function readState(own: CopyIndex, copies: CopyIndex[]): Reading | undefined {
+  const { root, rootText = '' } = own;
+  if (!root) return undefined;
+  const { schemaVersion, sequence, settings, device } = root;
+  const stored: StoredJournal = { sequence, rootText, pages: new Map() };
+  const sources = [own, ...copies.filter((each) => each !== own)].map(
+    ({ copy, pages }) => ({
+      copy,
+      byNumber: new Map(pages.map((page) => [page.number, page])),
+    })
   );
 
-/** The copy's journal, if its root and every page that the root lists can be read. */
-export function readWhole({
-  file,
-  root,
-}: CopyHeader): { journal: Journal; image: StoredJournal } | undefined {
-  if (!root) return undefined;
-  const image: StoredJournal = { root: JSON.stringify(root), pages: new Map() };
-  const readPages = <Name extends TableName>(name: Name): Rows[Name][][] =>
-    root.pages[name].map((number) => {
-      const key = pageKey(name, number);
-      const page = parseJson(file.get(key));
-      if (!Array.isArray(page) || page.length === 0) {
-        throw new Error(`${key} holds no rows`);
-      }
-      image.pages.set(page, { number, key });
-      return page as Rows[Name][];
-    });
-  try {
-    const { settings, device, schemaVersion } = root;
-    if (schemaVersion < SCHEMA_VERSION) {
-      const names = Object.keys(root.pages) as TableName[];
-      const rows = names.map((name) => [name, readPages(name).flat()]);
-      const stored = { ...Object.fromEntries(rows), settings, device };
-      return { journal: upgradeJournal(stored, schemaVersion), image };
+  const used = new Set([own.copy]);
+
+  function readRows(number: number): unknown[] {
+    for (const { copy, byNumber } of sources) {
+      const page = byNumber.get(number);
+      const rows = page && copy.readPage(page);
+      if (!page || !rows) continue;
+      used.add(copy);
+      stored.pages.set(rows, page);
+      return rows;
     }
-    const tables = buildTables((name, empty) =>
-      empty.withPages(readPages(name))
-    );
-    return { journal: { ...tables, settings, device }, image };
-  } catch {
-    return undefined;
+    throw new Error(`Page ${number} is right in neither copy.`);
   }
+
+  const tables = Object.entries(root.pages).map(
+    ([name, numbers]) => [name, numbers.map(readRows)] as const
+  );
+  if (pagesChecksum(stored.pages) !== (root.pagesChecksum ?? 0)) {
+    throw new Error('These pages were not saved with this root.');
+  }
+  own.copy.isSound = used.size === 1;
+  if (schemaVersion < SCHEMA_VERSION) {
+    const rows = tables.map(([name, pages]) => [name, pages.flat()]);
+    const raw = { ...Object.fromEntries(rows), settings, device };
+    return { journal: upgradeJournal(raw, schemaVersion), root, stored };
+  }
+  const pagesOf = Object.fromEntries(tables);
+  const built = buildTables((name, empty) =>
+    empty.withPages(pagesOf[name] as Rows[typeof name][][])
+  );
+  return { journal: { ...built, settings, device }, root, stored };
+}
+
+/** Whether a copy has rows from after this state, which opening it would erase. */
+function hasLaterPages({ root, pages }: CopyIndex, state: Root): boolean {
+  if (root && root.sequence <= state.sequence) return false;
+  const last = lastNumberOf(state);
+  return pages.some(({ number }) => number > last);
+}
+
+/** The newest state that is whole, unless rows that were saved after it can still be rescued. */
+export function readNewestState(newestFirst: CopyIndex[]): Reading | undefined {
+  for (const own of newestFirst) {
+    const reading = unlessFails(() => readState(own, newestFirst));
+    if (!reading) continue;
+    return newestFirst.some((each) => hasLaterPages(each, reading.root))
+      ? undefined
+      : reading;
+  }
+  return undefined;
+}
+
+/** One copy's word is taken only with its checksum, since damage can change the number too. */
+export function isNewerFormat(copies: CopyIndex[]): boolean {
+  const newer = copies.filter(
+    ({ uncheckedRoot }) => Number(uncheckedRoot.schemaVersion) > SCHEMA_VERSION
+  );
+  return newer.length > 1 || newer.some(({ root }) => root);
 }

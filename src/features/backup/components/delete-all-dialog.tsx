@@ -1,7 +1,7 @@
 import { type ReactNode, useState } from 'react';
 
 import { Button, Dialog, Field, Input, Text } from '@/components/ui';
-import { useActions } from '@/store/hooks';
+import { useActions, useAppState } from '@/store/hooks';
 
 import { ExportButton } from './export-button';
 
@@ -13,6 +13,7 @@ export function DeleteAllDialog({
   onClose: () => void;
 }): ReactNode {
   const { deleteAllData } = useActions();
+  const canExport = useAppState((state) => state.status !== 'unreadable');
   const [typed, setTyped] = useState('');
 
   function confirm(): void {
@@ -34,9 +35,10 @@ export function DeleteAllDialog({
     >
       <Text tone="muted">
         Every attempt, entry, stamp and quest of your own will be gone from this
-        phone for good. Your purchases stay.
+        phone for good. Unfinished drafts go too, and so do watch taps still on
+        their way. Your purchases stay.
       </Text>
-      <ExportButton label="Export first" onFailure={onClose} />
+      {canExport && <ExportButton label="Export first" onFailure={onClose} />}
       <Field label={PROMPT}>
         <Input
           label={PROMPT}

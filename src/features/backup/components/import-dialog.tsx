@@ -1,4 +1,4 @@
-import { type ReactNode, useMemo } from 'react';
+import { type ReactNode, useState } from 'react';
 
 import { Button, Dialog, Text } from '@/components/ui';
 import { type Backup, type BackupReading } from '@/domain/backup/read-backup';
@@ -6,6 +6,7 @@ import { dateOf, formatDate } from '@/domain/calendar/dates';
 import {
   useActions,
   useAppState,
+  useAppStore,
   useJournal,
   useWallClock,
 } from '@/store/hooks';
@@ -16,16 +17,16 @@ import { ExportButton } from './export-button';
 type ConfirmProps = { backup: Backup; onClose: () => void };
 
 function ConfirmImport({ backup, onClose }: ConfirmProps): ReactNode {
-  const { importBackup, readableJournal } = useActions();
+  const { importBackup, readable } = useActions();
+  const { drafts } = useAppStore();
+  const [draftCount] = useState(() => drafts.keys().length);
   const clock = useWallClock();
   const journal = useJournal();
   const isOpen = useAppState((state) => state.status === 'open');
   const hasNothingToLose = !journal.settings.onboarded && isOpen;
   // Reading a damaged journal validates every row of both copies.
-  const onPhone = useMemo(
-    () => (isOpen ? journal : readableJournal()),
-    [isOpen, journal, readableJournal]
-  );
+  const [rescued] = useState(readable);
+  const onPhone = isOpen ? journal : rescued.journal;
 
   function confirm(): void {
     onClose();
@@ -40,6 +41,8 @@ function ConfirmImport({ backup, onClose }: ConfirmProps): ReactNode {
     >
       <Text tone="muted">
         {`It was made on ${formatDate(dateOf(backup.exportedAt, clock), 'full')}, and takes the place of everything in the app now.`}
+        {draftCount === 1 && ' Your unfinished draft goes too.'}
+        {draftCount > 1 && ` Your ${draftCount} unfinished drafts go too.`}
       </Text>
       <CountTable columns={{ 'This phone': onPhone, Backup: backup.tables }} />
       {!hasNothingToLose && (

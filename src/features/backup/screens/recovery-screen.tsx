@@ -2,6 +2,7 @@ import { type ReactNode, useState } from 'react';
 
 import { Screen, TabTitle } from '@/components/screen';
 import { Button, EmptyState, Spread, Text } from '@/components/ui';
+import { describeMissing } from '@/domain/backup/missing-rows';
 import { useActions, useAppState } from '@/store/hooks';
 
 import { CountTable } from '../components/count-table';
@@ -9,11 +10,30 @@ import { DeleteAllDialog } from '../components/delete-all-dialog';
 import { ExportButton } from '../components/export-button';
 import { useImport } from '../hooks/use-import';
 
+function StartAgain(): ReactNode {
+  const [isAsking, setIsAsking] = useState(false);
+  return (
+    <>
+      <Button
+        variant="danger"
+        label="Start again"
+        onPress={() => setIsAsking(true)}
+      />
+      {isAsking && <DeleteAllDialog onClose={() => setIsAsking(false)} />}
+    </>
+  );
+}
+
 function Damaged(): ReactNode {
-  const { readableJournal, reopen } = useActions();
-  const [readable] = useState(readableJournal);
-  const [isStartingAgain, setIsStartingAgain] = useState(false);
+  const { readable, reopen } = useActions();
+  const [{ journal, missing = {} }, setRescued] = useState(readable);
   const importing = useImport();
+
+  function tryAgain(): void {
+    reopen();
+    setRescued(readable());
+  }
+
   return (
     <Screen
       footer={
@@ -22,10 +42,11 @@ function Damaged(): ReactNode {
     >
       <TabTitle>{"Your journal didn't open"}</TabTitle>
       <Text>
-        Part of it is damaged in both of the copies that Daresay keeps. Nothing
-        will be changed until you choose.
+        Neither of the two copies that Daresay keeps has all of it. Nothing will
+        be changed until you choose.
       </Text>
-      <CountTable columns={{ Readable: readable }} />
+      <CountTable columns={{ Readable: journal }} />
+      <Text variant="label">{describeMissing(missing)}</Text>
       <Text tone="muted">
         Export what can be read first. You can then import that file, or an
         earlier backup, and carry on.
@@ -37,23 +58,35 @@ function Damaged(): ReactNode {
         onPress={importing.choose}
       />
       <Spread>
-        <Button variant="link" label="Try opening again" onPress={reopen} />
-        <Button
-          variant="danger"
-          label="Start again"
-          onPress={() => setIsStartingAgain(true)}
-        />
+        <Button variant="link" label="Try again" onPress={tryAgain} />
+        <StartAgain />
       </Spread>
       {importing.dialog}
-      {isStartingAgain && (
-        <DeleteAllDialog onClose={() => setIsStartingAgain(false)} />
-      )}
     </Screen>
   );
 }
 
-export function RecoveryScreen(): ReactNode {
-  if (useAppState((state) => state.status) !== 'newer') return <Damaged />;
+function Unreadable(): ReactNode {
+  const { reopen } = useActions();
+  return (
+    <Screen
+      footer={
+        <>
+          <Button label="Try again" onPress={reopen} />
+          <StartAgain />
+        </>
+      }
+    >
+      <EmptyState
+        icon="life-buoy"
+        title="Daresay can't read its files"
+        body="Nothing has been changed. If trying again doesn't help, check that your phone has some free space, or restart it."
+      />
+    </Screen>
+  );
+}
+
+function Newer(): ReactNode {
   return (
     <Screen>
       <EmptyState
@@ -63,4 +96,11 @@ export function RecoveryScreen(): ReactNode {
       />
     </Screen>
   );
+}
+
+export function RecoveryScreen(): ReactNode {
+  const status = useAppState((state) => state.status);
+  if (status === 'open') return null;
+  if (status === 'newer') return <Newer />;
+  return status === 'unreadable' ? <Unreadable /> : <Damaged />;
 }
