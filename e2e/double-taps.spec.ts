@@ -1,6 +1,6 @@
 import { readFileSync } from 'node:fs';
 
-import { expect, HELLO, TABLE, test } from './support/test';
+import { DESK, expect, HELLO, TABLE, test } from './support/test';
 
 /** What a tap can change: the screen, its sheet, its choices and where typing would go. */
 const situation = async (page) => ({
@@ -240,6 +240,14 @@ test('pagers, scales and taps elsewhere are as quick as the finger', async ({
     levels.push(await middleOf(app.radio('Fear level', level)));
   await tapQuickly(page, levels);
   await expect(app.radio('Fear level', 8)).toBeChecked();
+});
+
+test("the rule holds in the preview's phone frame", async ({ app, page }) => {
+  await page.setViewportSize(DESK);
+  await app.open();
+  await doubleTap(app, ['Next', 'Next']);
+  await app.tap('Next');
+  await expect(app.role('img', 'Card 3 of 4')).toBeVisible();
 });
 
 test('a keyboard is never made to wait', async ({ app, page }) => {
