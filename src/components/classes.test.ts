@@ -2,33 +2,34 @@ import { execFileSync } from 'node:child_process';
 import { readdirSync, readFileSync } from 'node:fs';
 
 import { cssToReactNativeRuntime } from 'react-native-css-interop/css-to-rn';
+import { twMerge } from 'tailwind-merge';
 import ts from 'typescript';
+
+import { mergeClasses } from './ui/variants';
 
 // A phone draws no focus ring to begin with.
 const FOR_BROWSERS = ['outline-none'];
 
-/** Whether a string ends up as classes: in a className, in `tv()`, or in a constant named for them. */
-function holdsClasses(node) {
+/** What makes a string into classes: `tv()`, a className, or a constant named for them. */
+function holderOf(node) {
   const { parent } = node;
-  if (!parent || parent.condition === node || parent.name === node)
-    return false;
-  if (
-    ts.isBinaryExpression(parent) &&
-    /[=!]==/.test(parent.operatorToken.getText())
-  )
-    return false;
-  if (ts.isCallExpression(parent)) return parent.expression.getText() === 'tv';
-  const name = parent.name?.getText() ?? '';
-  if (name === 'defaultVariants') return false;
-  return /className$|_CLASSES$/i.test(name) || holdsClasses(parent);
+  if (!parent || parent.condition === node || parent.name === node) return null;
+  if (/[=!]==/.test(parent.operatorToken?.getText())) return null;
+  if (ts.isCallExpression(parent))
+    return parent.expression.getText() === 'tv' ? 'tv' : null;
+  const name = parent.name?.getText();
+  if (name === 'defaultVariants') return null;
+  return /className$|_CLASSES$/i.test(name) ? name : holderOf(parent);
 }
 
 function classesIn(file) {
   const classes = [];
   (function visit(node) {
     const isText = ts.isStringLiteral(node) || ts.isTemplateLiteralToken(node);
-    if (isText && holdsClasses(node))
-      classes.push(...(node.text.match(/\S+/g) ?? []));
+    const holder = isText && holderOf(node);
+    if (holder)
+      for (const [name] of node.text.matchAll(/\S+/g))
+        classes.push({ file, holder, name });
     ts.forEachChild(node, visit);
   })(
     ts.createSourceFile(
@@ -40,6 +41,12 @@ function classesIn(file) {
   );
   return classes;
 }
+
+const USED = readdirSync('src', { recursive: true })
+  .filter((file) => /(?<!\.test)\.tsx$/.test(file))
+  .flatMap((file) => classesIn(`src/${file}`));
+
+const namesOf = (classes) => [...new Set(classes.map(({ name }) => name))];
 
 function phoneRules() {
   const css = execFileSync(
@@ -53,21 +60,38 @@ function phoneRules() {
   return cssToReactNativeRuntime(css).rules;
 }
 
-it('every class in the source becomes a style on a phone', () => {
-  const rules = phoneRules();
-  const used = readdirSync('src', { recursive: true })
-    .filter((file) => /(?<!\.test)\.tsx$/.test(file))
-    .flatMap((file) =>
-      classesIn(`src/${file}`).map((name) => ({ file, name }))
-    );
-
-  expect(used.map(({ name }) => name)).toEqual(
-    expect.arrayContaining(['roomy:max-h-72', 'bg-bar', 'invisible'])
+it('finds classes in attributes, templates, constants and variants', () => {
+  expect(namesOf(USED)).toEqual(
+    expect.arrayContaining([
+      'bg-bar',
+      'invisible',
+      'w-[16.66%]',
+      'roomy:max-h-72',
+    ])
   );
-  expect(
-    used.filter(
-      ({ name }) =>
-        (!rules[name] || rules[name].warnings) && !FOR_BROWSERS.includes(name)
-    )
-  ).toEqual([]);
+});
+
+it('every class becomes a style on a phone', () => {
+  const rules = phoneRules();
+  const dropped = USED.filter(
+    ({ name }) => !rules[name] || rules[name].warnings
+  );
+  expect(dropped.filter(({ name }) => !FOR_BROWSERS.includes(name))).toEqual(
+    []
+  );
+});
+
+it("any class overrides the kit's own, just as by the whole of Tailwind's table", () => {
+  expect(mergeClasses('gap-1 bg-quiet px-4 py-3 gap-3 bg-lagoon p-0')).toBe(
+    'gap-3 bg-lagoon p-0'
+  );
+  const pairs = namesOf(USED.filter(({ holder }) => holder === 'tv')).flatMap(
+    (own) =>
+      namesOf(USED)
+        .filter((name) => name !== own)
+        .map((override) => `${own} ${override}`)
+  );
+  expect(pairs.filter((pair) => mergeClasses(pair) !== twMerge(pair))).toEqual(
+    []
+  );
 });

@@ -1,5 +1,5 @@
 import { LinearGradient } from 'expo-linear-gradient';
-import { createContext, type ReactNode, use } from 'react';
+import { createContext, Fragment, type ReactNode, use } from 'react';
 import { View } from 'react-native';
 import { KeyboardStickyView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -29,6 +29,15 @@ type Props = FrameProps & {
   children: ReactNode;
 };
 
+function AboveKeyboard({ children }: { children?: ReactNode }): ReactNode {
+  const homeBar = useSafeAreaInsets().bottom;
+  return (
+    <KeyboardStickyView offset={{ opened: homeBar }}>
+      {children}
+    </KeyboardStickyView>
+  );
+}
+
 export function Frame({
   back,
   onBack,
@@ -40,6 +49,7 @@ export function Frame({
   const insets = useSafeAreaInsets();
   const isTab = use(AboveTabBar);
   const homeBar = isTab ? 0 : insets.bottom;
+  const Dock = isTab ? Fragment : AboveKeyboard;
   const toast = useToast();
   return (
     <LinearGradient
@@ -62,7 +72,7 @@ export function Frame({
       )}
       <View className="flex-1">{children}</View>
       {(footer || toast) && (
-        <KeyboardStickyView enabled={!isTab} offset={{ opened: homeBar }}>
+        <Dock>
           <View
             className="gap-2 bg-night px-4 pb-3 pt-2"
             onLayout={
@@ -73,7 +83,7 @@ export function Frame({
             {toast}
             {footer}
           </View>
-        </KeyboardStickyView>
+        </Dock>
       )}
     </LinearGradient>
   );

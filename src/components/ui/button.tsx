@@ -1,41 +1,38 @@
 import { type ReactNode } from 'react';
 import { ActivityIndicator, type PressableProps } from 'react-native';
-import { tv } from 'tailwind-variants';
 
 import { colors } from './colors';
 import { Icon, type IconName } from './icon';
 import { Tappable } from './tappable';
 import { Text } from './text';
+import { merged, tv } from './variants';
 
-const button = tv({
-  slots: {
-    container: 'flex-row items-center justify-center gap-2 active:opacity-70',
-    label: 'shrink text-center',
-  },
-  variants: {
-    variant: {
-      primary: { container: 'min-h-12.5 rounded-xl bg-action px-4 py-2' },
-      outline: {
-        container: 'min-h-12.5 rounded-xl border border-line px-4 py-2',
+const button = merged(
+  tv({
+    base: 'flex-row items-center justify-center gap-2 active:opacity-70',
+    variants: {
+      variant: {
+        primary: 'min-h-12.5 rounded-xl bg-action px-4 py-2',
+        outline: 'min-h-12.5 rounded-xl border border-line px-4 py-2',
+        link: 'min-h-11 min-w-11',
+        danger: 'min-h-11 min-w-11',
       },
-      link: { container: 'min-h-11 min-w-11', label: 'text-base' },
-      danger: { container: 'min-h-11 min-w-11', label: 'text-base' },
+      disabled: { true: 'opacity-50' },
     },
-    disabled: { true: { container: 'opacity-50' } },
-  },
-});
+  })
+);
 
-const TONES = {
-  primary: 'paper',
-  outline: 'cream',
-  link: 'happened',
-  danger: 'feared',
+const LABELS = {
+  primary: { variant: 'strong', tone: 'paper' },
+  outline: { variant: 'strong', tone: 'cream' },
+  link: { variant: 'label', tone: 'happened' },
+  danger: { variant: 'label', tone: 'feared' },
 } as const;
 
 type Props = Omit<PressableProps, 'children' | 'disabled' | 'onPress'> & {
   label: string;
   onPress: () => unknown;
-  variant?: keyof typeof TONES;
+  variant?: keyof typeof LABELS;
   icon?: IconName;
   disabled?: boolean;
   busy?: boolean;
@@ -51,8 +48,7 @@ export function Button({
   className,
   ...props
 }: Props): ReactNode {
-  const styles = button({ variant, disabled });
-  const tone = TONES[variant];
+  const { tone } = LABELS[variant];
   return (
     <Tappable
       role="button"
@@ -61,12 +57,12 @@ export function Button({
       aria-busy={busy}
       disabled={disabled || busy}
       onPress={() => onPress()}
-      className={styles.container({ className })}
+      className={button({ variant, disabled, className })}
       {...props}
     >
       {busy && <ActivityIndicator aria-hidden color={colors[tone]} />}
       {icon && !busy && <Icon name={icon} color={tone} size={18} />}
-      <Text variant="strong" tone={tone} className={styles.label()}>
+      <Text {...LABELS[variant]} className="shrink text-center">
         {label}
       </Text>
     </Tappable>

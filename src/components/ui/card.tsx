@@ -1,23 +1,26 @@
 import { type ReactNode } from 'react';
 import { View, type ViewProps } from 'react-native';
-import { tv, type VariantProps } from 'tailwind-variants';
+import { type VariantProps } from 'tailwind-variants';
 
 import { Icon, type IconName } from './icon';
 import { Tappable } from './tappable';
+import { merged, tv } from './variants';
 
-const card = tv({
-  base: 'gap-1 rounded-2xl bg-quiet px-4 py-3',
-  variants: {
-    edge: {
-      feared: 'border-l-4 border-feared bg-card',
-      happened: 'border-l-4 border-happened bg-card',
-      earned: 'border-l-4 border-earned bg-card',
+const card = merged(
+  tv({
+    base: 'gap-1 rounded-2xl bg-quiet px-4 py-3',
+    variants: {
+      edge: {
+        feared: 'border-l-4 border-feared bg-card',
+        happened: 'border-l-4 border-happened bg-card',
+        earned: 'border-l-4 border-earned bg-card',
+      },
+      pressable: {
+        true: 'min-h-11 flex-row items-center gap-3 active:opacity-70',
+      },
     },
-    pressable: {
-      true: 'min-h-11 flex-row items-center gap-3 active:opacity-70',
-    },
-  },
-});
+  })
+);
 
 type Props = ViewProps & Pick<VariantProps<typeof card>, 'edge'>;
 

@@ -1,17 +1,19 @@
 import { type ReactNode } from 'react';
 import { type PressableProps } from 'react-native';
-import { tv } from 'tailwind-variants';
 
 import { Icon, type IconName } from './icon';
 import { Tappable } from './tappable';
 import { Text } from './text';
+import { merged, tv } from './variants';
 
-const chip = tv({
-  base: 'min-h-11 max-w-full flex-row items-center gap-1.5 rounded-3xl border border-line px-3.5 py-1.5 active:opacity-70',
-  variants: {
-    accent: { feared: 'border-feared', happened: 'border-happened bg-input' },
-  },
-});
+const chip = merged(
+  tv({
+    base: 'min-h-11 max-w-full flex-row items-center gap-1.5 rounded-3xl border border-line px-3.5 py-1.5 active:opacity-70',
+    variants: {
+      accent: { feared: 'border-feared', happened: 'border-happened bg-input' },
+    },
+  })
+);
 
 type Props = Omit<PressableProps, 'children'> & {
   label: string;

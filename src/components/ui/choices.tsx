@@ -1,9 +1,9 @@
 import { type ReactNode } from 'react';
 import { View } from 'react-native';
-import { tv } from 'tailwind-variants';
 
 import { Tappable } from './tappable';
 import { Text } from './text';
+import { merged, tv } from './variants';
 
 export type Option<Value> = { value: Value; label: string };
 
@@ -13,26 +13,22 @@ export const optionsOf = <Value extends string | number>(
 ): Option<Value>[] =>
   values.map((value) => ({ value, label: labels?.[value] ?? String(value) }));
 
-const choices = tv({
-  slots: {
-    group: '-m-0.5 flex-row flex-wrap roomy:-m-[3px]',
-    cell: 'p-0.5 roomy:p-[3px]',
-    choice:
-      'min-h-11 min-w-11 grow items-center justify-center rounded-xl bg-quiet py-1 active:opacity-70',
-  },
-  variants: {
-    layout: {
-      row: { cell: 'max-w-full grow', choice: 'px-2' },
-      thirds: { cell: 'min-w-[33%] max-w-full grow', choice: 'px-1' },
-      // Just under a sixth, so that rounding never wraps the sixth cell.
-      grid: { cell: 'w-[16.66%]' },
+const CELL_CLASSES = {
+  row: 'max-w-full grow',
+  thirds: 'min-w-[33%] max-w-full grow',
+  // Just under a sixth, so that rounding never wraps the sixth cell.
+  grid: 'w-[16.66%]',
+};
+
+const choice = merged(
+  tv({
+    base: 'min-h-11 min-w-11 grow items-center justify-center rounded-xl bg-quiet py-1 active:opacity-70',
+    variants: {
+      layout: { row: 'px-2', thirds: 'px-1', grid: '' },
+      accent: { feared: 'bg-feared', happened: 'bg-happened' },
     },
-    accent: {
-      feared: { choice: 'bg-feared' },
-      happened: { choice: 'bg-happened' },
-    },
-  },
-});
+  })
+);
 
 export type ChoicesProps<Value> = {
   label: string;
@@ -54,24 +50,29 @@ export function Choices<Value>({
   accent = 'happened',
   kind = 'radio',
 }: ChoicesProps<Value>): ReactNode {
-  const styles = choices({ layout });
   const isTabs = kind === 'tab';
   return (
     <View
       role={isTabs ? 'tablist' : 'radiogroup'}
       aria-label={label}
-      className={styles.group()}
+      className="-m-0.5 flex-row flex-wrap roomy:-m-[3px]"
     >
       {options.map((option) => {
         const chosen = option.value === value;
         return (
-          <View key={option.label} className={styles.cell()}>
+          <View
+            key={option.label}
+            className={`p-0.5 roomy:p-[3px] ${CELL_CLASSES[layout]}`}
+          >
             <Tappable
               role={kind}
               aria-checked={isTabs ? undefined : chosen}
               aria-selected={isTabs ? chosen : undefined}
               onPress={() => onChange(option.value)}
-              className={styles.choice({ accent: chosen ? accent : undefined })}
+              className={choice({
+                layout,
+                accent: chosen ? accent : undefined,
+              })}
             >
               <Text
                 variant="label"

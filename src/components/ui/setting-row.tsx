@@ -1,6 +1,5 @@
 import { type ReactNode } from 'react';
 import { type PressableProps, View } from 'react-native';
-import { tv } from 'tailwind-variants';
 
 import { Icon, type IconName } from './icon';
 import { Tappable } from './tappable';
@@ -14,7 +13,8 @@ type Props = Omit<PressableProps, 'children'> & {
   trailing?: ReactNode;
 };
 
-const ROW = 'min-h-14 flex-row items-center gap-3 border-b border-quiet py-2.5';
+const ROW_CLASSES =
+  'min-h-14 flex-row items-center gap-3 border-b border-quiet py-2.5';
 
 /** Without `onPress` it only informs. */
 export function SettingRow({
@@ -38,44 +38,38 @@ export function SettingRow({
   );
   if (!props.onPress)
     return (
-      <View accessible className={ROW}>
+      <View accessible className={ROW_CLASSES}>
         {content}
       </View>
     );
   return (
-    <Tappable role="button" className={`${ROW} active:opacity-70`} {...props}>
+    <Tappable
+      role="button"
+      className={`${ROW_CLASSES} active:opacity-70`}
+      {...props}
+    >
       {content}
       {trailing}
     </Tappable>
   );
 }
 
-const toggle = tv({
-  slots: {
-    track: 'h-7 w-12 justify-center rounded-full border px-0.5',
-    thumb: 'size-5.5 rounded-full',
-  },
-  variants: {
-    on: {
-      true: { track: 'items-end border-happened bg-happened', thumb: 'bg-ink' },
-      false: { track: 'border-line bg-quiet', thumb: 'bg-muted' },
-    },
-  },
-});
-
 type SwitchProps = Props & { on: boolean; onChange: (on: boolean) => void };
 
 /** The whole row is the switch, so that a thumb cannot miss it. */
 export function SwitchRow({ on, onChange, ...props }: SwitchProps): ReactNode {
-  const styles = toggle({ on });
   return (
     <SettingRow
       role="switch"
       aria-checked={on}
       onPress={() => onChange(!on)}
       trailing={
-        <View className={styles.track()}>
-          <View className={styles.thumb()} />
+        <View
+          className={`h-7 w-12 justify-center rounded-full border px-0.5 ${on ? 'items-end border-happened bg-happened' : 'border-line bg-quiet'}`}
+        >
+          <View
+            className={`size-5.5 rounded-full ${on ? 'bg-ink' : 'bg-muted'}`}
+          />
         </View>
       }
       {...props}

@@ -1,10 +1,13 @@
 import { type ReactNode } from 'react';
 import { View, type ViewProps } from 'react-native';
-import { tv } from 'tailwind-variants';
 
-const spread = tv({
-  base: 'flex-row flex-wrap items-center justify-between gap-x-3',
-});
+import { merged, tv } from './variants';
+
+const spread = merged(
+  tv({
+    base: 'flex-row flex-wrap items-center justify-between gap-x-3',
+  })
+);
 
 /** Children at either end of a line, wrapping when the text is large. */
 export function Spread({ className, ...props }: ViewProps): ReactNode {

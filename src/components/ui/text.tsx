@@ -1,30 +1,34 @@
 import { type ReactNode } from 'react';
 import { Text as NativeText, type TextProps } from 'react-native';
-import { tv, type VariantProps } from 'tailwind-variants';
+import { type VariantProps } from 'tailwind-variants';
 
-const text = tv({
-  variants: {
-    variant: {
-      title: 'font-display text-2xl roomy:text-3xl',
-      display: 'font-display text-xl',
-      strong: 'font-strong text-lg',
-      label: 'font-strong text-base',
-      body: 'font-body text-base',
-      caption: 'font-body text-sm',
-      eyebrow: 'font-strong text-xs uppercase tracking-[1px]',
+import { merged, tv } from './variants';
+
+const text = merged(
+  tv({
+    variants: {
+      variant: {
+        title: 'font-display text-2xl roomy:text-3xl',
+        display: 'font-display text-xl',
+        strong: 'font-strong text-lg',
+        label: 'font-strong text-base',
+        body: 'font-body text-base',
+        caption: 'font-body text-sm',
+        eyebrow: 'font-strong text-xs uppercase tracking-[1px]',
+      },
+      tone: {
+        cream: 'text-cream',
+        muted: 'text-muted',
+        ink: 'text-ink',
+        paper: 'text-paper',
+        feared: 'text-feared',
+        happened: 'text-happened',
+        earned: 'text-earned',
+      },
     },
-    tone: {
-      cream: 'text-cream',
-      muted: 'text-muted',
-      ink: 'text-ink',
-      paper: 'text-paper',
-      feared: 'text-feared',
-      happened: 'text-happened',
-      earned: 'text-earned',
-    },
-  },
-  defaultVariants: { variant: 'body', tone: 'cream' },
-});
+    defaultVariants: { variant: 'body', tone: 'cream' },
+  })
+);
 
 type Props = TextProps & VariantProps<typeof text>;
 
