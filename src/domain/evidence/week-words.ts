@@ -1,6 +1,7 @@
 import { formatNumber, plural } from '../words/labels';
+import { HARD_RATING } from './evidence';
 import { describeMeans, describeUnrated, type Finding } from './tally-words';
-import { HARD_RATING, type Week } from './week';
+import { type Week } from './week';
 
 /** The week in one line, with no zeros. */
 export function weekLine({ tally, yeses, noes }: Week): string {

@@ -1,11 +1,8 @@
 import { type LocalDate, mondayOf, shiftDays } from '../calendar/dates';
 import { type Journal } from '../journal/journal';
 import { type Attempt, type Outcome } from '../journal/model';
-import { fearGap, happened, wentWorse } from './evidence';
+import { fearGap, happened, HARD_RATING, wentWorse } from './evidence';
 import { type Means, meansOf, type Tally, tallyOf } from './tally';
-
-/** A discomfort or a check-in from here up was hard. */
-export const HARD_RATING = 7;
 
 export type Week = {
   monday: LocalDate;

@@ -4,8 +4,7 @@ import { type ReactNode } from 'react';
 import { pathTo } from '@/components/screen';
 import { Caption, LinkCard, Note, Pill, Spread, Text } from '@/components/ui';
 import { nameDay } from '@/domain/calendar/dates';
-import { happened, isRated } from '@/domain/evidence/evidence';
-import { HARD_RATING } from '@/domain/evidence/week';
+import { happened, HARD_RATING, isRated } from '@/domain/evidence/evidence';
 import { type Attempt, type Verdict } from '@/domain/journal/model';
 import { excerpt } from '@/domain/words/excerpt';
 import {

@@ -8,8 +8,8 @@ import {
   EmptyState,
   Filter,
   optionsOf,
+  SearchField,
 } from '@/components/ui';
-import { SearchField } from '@/components/ui/search-field';
 import { searchLog } from '@/domain/evidence/search';
 import { ALL_EVIDENCE, evidenceTally, matches } from '@/domain/evidence/tally';
 import { OUTCOMES, STATS } from '@/domain/journal/model';

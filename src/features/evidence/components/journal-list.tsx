@@ -2,8 +2,7 @@ import { router } from 'expo-router';
 import { type ReactNode, useMemo, useState } from 'react';
 
 import { ListScreen } from '@/components/screen';
-import { Button, Caption, EmptyState } from '@/components/ui';
-import { SearchField } from '@/components/ui/search-field';
+import { Button, Caption, EmptyState, SearchField } from '@/components/ui';
 import { searchJournal } from '@/domain/evidence/search';
 import { wordsOf } from '@/domain/words/fold';
 import { plural } from '@/domain/words/labels';

@@ -38,7 +38,7 @@ export function AchievementGrid(): ReactNode {
                 <Caption tone={tone}>{isEarned ? 'Earned' : 'Not yet'}</Caption>
               </View>
               <Text variant="label">{achievement.title}</Text>
-              <Caption>{achievement.how}</Caption>
+              <Caption>{isEarned ? achievement.done : achievement.how}</Caption>
             </Card>
           );
         })}

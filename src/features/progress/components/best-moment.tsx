@@ -3,7 +3,7 @@ import { type ReactNode } from 'react';
 
 import { pathTo } from '@/components/screen';
 import { Eyebrow, LinkCard, Text } from '@/components/ui';
-import { HARD_RATING } from '@/domain/evidence/week';
+import { HARD_RATING } from '@/domain/evidence/evidence';
 import { type Attempt } from '@/domain/journal/model';
 import { Quote } from '@/features/evidence';
 
