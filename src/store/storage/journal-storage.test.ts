@@ -132,7 +132,6 @@ describe('files that cannot be read', () => {
     const app = flushedApp(3);
     mmkvOf(app, 'journal-b').isUnwritable = true;
     app.log();
-    app.actions.flush();
     mmkvOf(app, 'journal-a').isUnreadable = true;
     app.restart();
     expect(app.state.status).toBe('damaged');
@@ -144,9 +143,10 @@ describe('files that cannot be read', () => {
 
   it('do not undo later saves when they come back', () => {
     const app = flushedApp([]);
-    mmkvOf(app, 'journal-b').isUnwritable = true;
-    app.log(QUEST.boldness2, { fearText: 'Never flushed', note: 'A note' });
-    mmkvOf(app, 'journal-b').isUnwritable = false;
+    killAt(app, 5, () => app.log(QUEST.boldness2, { note: 'In one copy' }));
+    expect(app.values.get('journal-a:root')).not.toBe(
+      app.values.get('journal-b:root')
+    );
     mmkvOf(app, 'journal-a').isUnreadable = true;
     app.restart();
     app.log(QUEST.boldness2, { fearText: 'Flushed' });

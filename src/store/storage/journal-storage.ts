@@ -39,7 +39,7 @@ export class JournalStorage {
   private saved?: { journal: Journal; stored: StoredJournal };
   /** Pages and roots are numbered from this one count. */
   private lastNumber = 0;
-  private notedSequence?: string;
+  private notedSequence = 0;
 
   constructor(storage: Storage) {
     this.note = storage.sequenceNote;
@@ -54,8 +54,8 @@ export class JournalStorage {
   /** Changes nothing that is stored. */
   open(): Opened {
     this.saved = undefined;
-    this.notedSequence = unlessFails(this.note.read);
-    const flushed = Number(this.notedSequence) || 0;
+    const noted = Number(unlessFails(this.note.read)) || 0;
+    this.notedSequence = noted;
     const indexes = this.readIndexes();
     const hasUnreadCopy = indexes.length < this.copies.length;
     if (isNewerFormat(indexes)) {
@@ -64,15 +64,15 @@ export class JournalStorage {
     const numbers = indexes.map(({ lastNumber }) => lastNumber);
     this.lastNumber = Math.max(
       this.lastNumber,
-      Math.max(flushed, ...numbers) + (hasUnreadCopy ? LEAP : 0)
+      Math.max(noted, ...numbers) + (hasUnreadCopy ? LEAP : 0)
     );
 
     if (indexes.every(({ isEmpty }) => isEmpty)) {
-      const status = hasUnreadCopy || flushed > 0 ? 'unreadable' : 'open';
+      const status = hasUnreadCopy || noted > 0 ? 'unreadable' : 'open';
       return { status, journal: EMPTY_JOURNAL };
     }
     const reading = readNewestState(indexes);
-    const newest = Math.max(flushed, indexes[0]?.root?.sequence ?? 0);
+    const newest = Math.max(noted, indexes[0]?.root?.sequence ?? 0);
     const isOlder = reading && reading.root.sequence < newest;
     if (!reading || (isOlder && hasUnreadCopy)) {
       return { status: 'damaged', journal: EMPTY_JOURNAL };
@@ -96,6 +96,8 @@ export class JournalStorage {
     }
     if (errors.length === this.copies.length) throw errors[0];
     this.saved = { journal, stored };
+    // Or the copy that is behind could open alone, with nothing to say that it is.
+    if (errors.length > 0) this.noteSequence(stored);
   }
 
   /** Repairs a copy that is behind or damaged, and makes the last save outlive a power cut. */
@@ -105,12 +107,7 @@ export class JournalStorage {
     const flushed = this.soundLast()
       .filter((copy) => succeeds(() => copy.write(stored)))
       .filter((copy) => succeeds(() => copy.flush()));
-
-    const sequence = String(stored.sequence);
-    if (flushed.length === 0 || sequence === this.notedSequence) return;
-    if (succeeds(() => this.note.write(sequence))) {
-      this.notedSequence = sequence;
-    }
+    if (flushed.length > 0) this.noteSequence(stored);
   }
 
   eraseAtNextFlush(): void {
@@ -119,12 +116,19 @@ export class JournalStorage {
 
   destroy(): void {
     this.note.remove();
-    this.notedSequence = undefined;
+    this.notedSequence = 0;
     for (const copy of this.copies) copy.destroy();
   }
 
   rescue(): Rescue {
     return rescue(this.readIndexes());
+  }
+
+  private noteSequence({ sequence }: StoredJournal): void {
+    if (sequence === this.notedSequence) return;
+    if (succeeds(() => this.note.write(String(sequence)))) {
+      this.notedSequence = sequence;
+    }
   }
 
   /** Any write may compact a file, so a sound copy is put at risk only once the other is repaired. */
