@@ -1,12 +1,16 @@
-import { type JournalState } from '../journal/journal';
+import { type Journal, type JournalState } from '../journal/journal';
 import {
   type Category,
+  DIFFICULTIES,
   type Difficulty,
   type Quest,
   type Stat,
 } from '../journal/model';
 import { memoize } from '../journal/summarise';
-import { isLocked, listedQuests } from './catalog';
+import { BUNDLED_QUESTS, ownQuests } from './catalog';
+import { indexQuests } from './library-index';
+import { parseQuery } from './library-query';
+import { rankQuests } from './library-rank';
 
 export type LibraryFilter = {
   search: string;
@@ -22,38 +26,38 @@ export const WHOLE_LIBRARY: LibraryFilter = {
   difficulty: null,
 };
 
-/** Drops letter case, accents and quotation marks of every shape. */
-const fold = (text: string): string =>
-  text
-    .replace(/['"`´ʼ‘’‚“”„]/g, '')
-    .normalize('NFKD')
-    .replace(/[\u0300-\u036f]/g, '')
-    .toUpperCase();
+type LibraryState = {
+  journal: Pick<Journal, 'quests'>;
+  packs: JournalState['packs'];
+};
 
-const searchText = memoize((quest: Quest) => ({
-  title: fold(quest.title),
-  whole: fold(`${quest.title} ${quest.instructions}`),
-}));
+const libraryOf = memoize((packs: LibraryState['packs']) =>
+  memoize((quests: Journal['quests']) => {
+    const all = [...ownQuests({ quests }), ...BUNDLED_QUESTS];
+    const easierFirst = DIFFICULTIES.flatMap((difficulty) =>
+      all.filter((quest) => quest.difficulty === difficulty)
+    );
+    const index = indexQuests(easierFirst, packs);
+    return [
+      ...index.filter((each) => !each.isLocked),
+      ...index.filter((each) => each.isLocked),
+    ];
+  })
+);
 
-/** Open quests come before locked ones, and easier before harder. */
+/** The best match comes first. Otherwise open quests come before locked ones, and easier before harder. */
 export function searchLibrary(
-  { journal, packs }: JournalState,
+  { journal, packs }: LibraryState,
   filter: LibraryFilter
 ): Quest[] {
-  const words = fold(filter.search).split(/\s+/).filter(Boolean);
-  const locked = (quest: Quest): boolean => isLocked(quest, packs);
-  return listedQuests(journal)
-    .filter(
-      (quest) =>
-        (filter.category ?? quest.category) === quest.category &&
-        (filter.stat ?? quest.stat) === quest.stat &&
-        (filter.difficulty ?? quest.difficulty) === quest.difficulty &&
-        words.every((word) =>
-          searchText(quest)[locked(quest) ? 'title' : 'whole'].includes(word)
-        )
-    )
-    .sort(
-      (a, b) =>
-        Number(locked(a)) - Number(locked(b)) || a.difficulty - b.difficulty
-    );
+  const library = libraryOf(packs)(journal.quests);
+  const quests = filter.search.trim()
+    ? rankQuests(library, parseQuery(filter.search))
+    : library.map(({ quest }) => quest);
+  return quests.filter(
+    (quest) =>
+      (filter.category ?? quest.category) === quest.category &&
+      (filter.stat ?? quest.stat) === quest.stat &&
+      (filter.difficulty ?? quest.difficulty) === quest.difficulty
+  );
 }

@@ -6,14 +6,18 @@ import { Button, EmptyState, Filter, Input, optionsOf } from '@/components/ui';
 import { CATEGORIES, DIFFICULTIES, STATS } from '@/domain/journal/model';
 import { searchLibrary, WHOLE_LIBRARY } from '@/domain/quests/library';
 import { CATEGORY_LABELS, STAT_LABELS } from '@/domain/words/labels';
-import { useJournalState } from '@/store/hooks';
+import { useAppState } from '@/store/hooks';
 
 import { QuestRow } from './quest-row';
 
 export function LibraryList({ header }: { header: ReactNode }): ReactNode {
-  const state = useJournalState();
+  const own = useAppState((state) => state.journal.quests);
+  const packs = useAppState((state) => state.packs);
   const [filter, setFilter] = useState(WHOLE_LIBRARY);
-  const quests = useMemo(() => searchLibrary(state, filter), [state, filter]);
+  const quests = useMemo(
+    () => searchLibrary({ journal: { quests: own }, packs }, filter),
+    [own, packs, filter]
+  );
   return (
     <ListScreen
       items={quests}
