@@ -1,7 +1,7 @@
 import { logAttempt } from '@/domain/attempts/attempts';
 import { checkIn } from '@/domain/attempts/check-ins';
 import { goIn } from '@/domain/attempts/predictions';
-import { type LocalDate, localDate, shiftDays } from '@/domain/calendar/dates';
+import { type LocalDate, shiftDays } from '@/domain/calendar/dates';
 import { EMPTY_JOURNAL } from '@/domain/journal/empty-journal';
 import { saveEntry } from '@/domain/journal/entries';
 import { type AttemptForm } from '@/domain/journal/forms';
@@ -49,7 +49,7 @@ function pickQuest(random: Random, progress: number, recent: Quest[]): Quest {
 export function sampleAttempt(
   random: Random,
   progress: number,
-  date: LocalDate = localDate(new Date())
+  date: LocalDate
 ): { facts: QuestFacts; form: AttemptForm } {
   const quest = pickQuest(random, progress, []);
   const occasion = { quest, date, progress, isBadDay: false, mayBackOut: true };
