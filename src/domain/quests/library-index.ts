@@ -1,6 +1,6 @@
 import { type JournalState } from '../journal/journal';
 import { type Quest } from '../journal/model';
-import { fold } from '../words/fold';
+import { fold, foldLetters } from '../words/fold';
 import { isLocked } from './catalog';
 
 /**
@@ -19,38 +19,37 @@ export type IndexedQuest = {
 export type Part =
   'title' | 'firstKeyword' | 'keyword' | 'label' | 'instructions';
 
-/** Bundled text is plain ASCII, for which this gives the words of `fold` in a fraction of the time. */
-const foldPlain = (text: string): string =>
-  text.toUpperCase().replaceAll("'", '').replaceAll('-', ' ');
-
-function lineOf(quest: Quest, locked: boolean): string {
-  const labels = `${quest.category} ${quest.stat}`;
+function foldedLine(quest: Quest, locked: boolean): string {
+  const labels = `${quest.category} ${quest.stat}`.toUpperCase();
   if (quest.source === 'custom') {
     return ` ${fold(quest.title)}|| ${labels}| ${fold(quest.instructions)}`;
   }
   const instructions = locked ? '' : quest.instructions;
-  return ` ${quest.title}| ${quest.keywords.join(', ')}| ${labels}| ${instructions}`;
+  // In bundled text only a space or a hyphen comes before a word, which spares the cost of `fold`.
+  return foldLetters(
+    ` ${quest.title}| ${quest.keywords.join(', ')}| ${labels}| ${instructions}`.replaceAll(
+      '-',
+      ' '
+    )
+  );
 }
 
-export function indexQuests(
+export const indexQuests = (
   quests: Quest[],
   packs: JournalState['packs']
-): IndexedQuest[] {
-  const locked = quests.map((quest) => isLocked(quest, packs));
-  const lines = quests.map((quest, i) => lineOf(quest, locked[i]!));
-  const folded = foldPlain(lines.join('\n')).split('\n');
-  return quests.map((quest, i) => {
-    const withAll = folded[i]!;
+): IndexedQuest[] =>
+  quests.map((quest) => {
+    const locked = isLocked(quest, packs);
+    const withAll = foldedLine(quest, locked);
     const titleEnd = withAll.indexOf('|');
     return {
       quest,
-      isLocked: locked[i]!,
+      isLocked: locked,
       title: withAll.slice(0, titleEnd),
       withKeywords: withAll.slice(0, withAll.indexOf('|', titleEnd + 1)),
       withAll,
     };
   });
-}
 
 export function partAt(
   { title, withKeywords, withAll }: IndexedQuest,

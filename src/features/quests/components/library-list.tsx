@@ -2,7 +2,13 @@ import { type ReactNode, useMemo, useState } from 'react';
 import { View } from 'react-native';
 
 import { ListScreen } from '@/components/screen';
-import { Button, EmptyState, Filter, Input, optionsOf } from '@/components/ui';
+import {
+  Button,
+  EmptyState,
+  Filter,
+  optionsOf,
+  SearchField,
+} from '@/components/ui';
 import { CATEGORIES, DIFFICULTIES, STATS } from '@/domain/journal/model';
 import { searchLibrary, WHOLE_LIBRARY } from '@/domain/quests/library';
 import { CATEGORY_LABELS, STAT_LABELS } from '@/domain/words/labels';
@@ -26,7 +32,7 @@ export function LibraryList({ header }: { header: ReactNode }): ReactNode {
         <EmptyState
           icon="search"
           title="No quests match"
-          body="Try fewer words or filters, or write a quest of your own."
+          body="Try other words or fewer filters. You can also write a quest of your own, under Mine."
         >
           <Button
             variant="outline"
@@ -37,14 +43,10 @@ export function LibraryList({ header }: { header: ReactNode }): ReactNode {
       }
     >
       {header}
-      <Input
+      <SearchField
         label="Search quests"
-        placeholder="Search quests"
-        returnKeyType="search"
-        autoCorrect={false}
-        clearButtonMode="while-editing"
         value={filter.search}
-        onChangeText={(search) => setFilter({ ...filter, search })}
+        onChange={(search) => setFilter({ ...filter, search })}
       />
       <View className="flex-row flex-wrap gap-2">
         <Filter
