@@ -32,7 +32,7 @@ export function LibraryList({ header }: { header: ReactNode }): ReactNode {
         <EmptyState
           icon="search"
           title="No quests match"
-          body="Try other words or fewer filters. You can also write a quest of your own, under Mine."
+          body="Try other words or fewer filters, or write your own quest under Mine."
         >
           <Button
             variant="outline"
