@@ -15,13 +15,11 @@ const LAST_PAGE = CARDS.length - 1;
 const LEAST_SCENE = 240;
 const WORDS_AND_BUTTONS = 300;
 
-type Props = {
-  page: number;
-  /** Called with one more than the last card's page once that card is accepted. */
-  onPage: (page: number) => void;
-};
+type Props = { startsAtEnd: boolean; onDone: () => void };
 
-export function Carousel({ page, onPage }: Props): ReactNode {
+export function Carousel({ startsAtEnd, onDone }: Props): ReactNode {
+  const [page, setPage] = useState(startsAtEnd ? LAST_PAGE : 0);
+  const isLast = page === LAST_PAGE;
   const scroller = useRef<ScrollView>(null);
   const [width, setWidth] = useState(0);
   const insets = useSafeAreaInsets();
@@ -35,14 +33,14 @@ export function Carousel({ page, onPage }: Props): ReactNode {
     scroller.current?.scrollTo({ x: to * width, animated: false });
 
   function turnTo(to: number): void {
-    if (to <= LAST_PAGE) scrollTo(to);
-    onPage(to);
+    scrollTo(to);
+    setPage(to);
   }
 
   function follow(offset: number): void {
     const nearest = Math.round(offset / width);
     // iOS lets the cards be pulled past either end.
-    if (CARDS[nearest]) onPage(nearest);
+    if (CARDS[nearest]) setPage(nearest);
   }
 
   return (
@@ -51,8 +49,8 @@ export function Carousel({ page, onPage }: Props): ReactNode {
       footer={
         <View>
           <Button
-            label={page === LAST_PAGE ? 'I understand' : 'Next'}
-            onPress={() => turnTo(page + 1)}
+            label={isLast ? 'I understand' : 'Next'}
+            onPress={isLast ? onDone : () => turnTo(page + 1)}
           />
           <RestoreButton />
         </View>

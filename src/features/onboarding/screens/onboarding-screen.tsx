@@ -10,18 +10,24 @@ import {
 } from '@/features/settings';
 import { useActions } from '@/store/hooks';
 
-import { CARDS } from '../components/cards';
 import { Carousel } from '../components/carousel';
 import { RestoreButton } from '../components/restore-button';
 
 export function OnboardingScreen(): ReactNode {
   const { changeSettings } = useActions();
-  const [page, setPage] = useState(0);
-  if (page < CARDS.length) return <Carousel page={page} onPage={setPage} />;
+  const [step, setStep] = useState<'cards' | 'lastCard' | 'settings'>('cards');
+  if (step !== 'settings') {
+    return (
+      <Carousel
+        startsAtEnd={step === 'lastCard'}
+        onDone={() => setStep('settings')}
+      />
+    );
+  }
   return (
     <Screen
       back="Daresay"
-      onBack={() => setPage(page - 1)}
+      onBack={() => setStep('lastCard')}
       footer={
         <View>
           <Button
