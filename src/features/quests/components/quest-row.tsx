@@ -44,7 +44,7 @@ export function QuestRow({ item: quest, label, tick }: Props): ReactNode {
   return (
     <LinkCard
       aria-label={locked ? `${quest.title}, locked` : undefined}
-      className="px-3"
+      className="gap-2 pl-2.5 pr-1 roomy:gap-3 roomy:px-3"
       leading={
         tick ? (
           <Glyph name="check" look="done" />
