@@ -9,6 +9,8 @@ export type RatedAttempt = Attempt & {
 
 /** From here up, a rating says that it is still hard. */
 export const HARD_RATING = 7;
+/** Up to here, it says that it was light. */
+export const LIGHT_RATING = 3;
 
 export const happened = (attempt: Pick<Attempt, 'outcome'>): boolean =>
   attempt.outcome !== 'didnt_happen';

@@ -2,6 +2,9 @@ import { lookingBackLine } from './looking-back';
 
 it.each([
   [4, 1, 'It looks smaller from here.'],
+  [4, 0, 'The discomfort has gone.'],
+  [10, 6, 'It has begun to ease.'],
+  [1, 2, 'A little more than you felt then, but still light.'],
   [3, 10, 'It weighs more now than it did then.'],
   [10, 7, 'It still weighs on you.'],
   [5, 5, 'It looks much the same from here.'],

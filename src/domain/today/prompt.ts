@@ -1,4 +1,4 @@
-import { fearGap, HARD_RATING } from '../evidence/evidence';
+import { fearGap, HARD_RATING, LIGHT_RATING } from '../evidence/evidence';
 import {
   type Journal,
   type JournalState,
@@ -24,7 +24,6 @@ export type Prompt =
   | { kind: 'harder'; difficulty: Difficulty };
 
 const EASY_RUN = 3;
-const EASY_RATING = 3;
 
 function firstHint(state: JournalState): Prompt | undefined {
   const { attempts, predictions, device } = state.journal;
@@ -81,7 +80,7 @@ function harder({ journal }: JournalState): Prompt | undefined {
     .filter(
       ({ actualDiscomfort, createdAt }) =>
         actualDiscomfort !== null &&
-        actualDiscomfort <= EASY_RATING &&
+        actualDiscomfort <= LIGHT_RATING &&
         createdAt > (difficultySince ?? '')
     );
   return easy.length === EASY_RUN ? { kind: 'harder', difficulty } : undefined;

@@ -3,6 +3,7 @@ import { useWatch } from 'react-hook-form';
 import { View } from 'react-native';
 
 import { Reveal } from '@/components/screen';
+import { Note } from '@/components/ui';
 import { yourEvidence } from '@/domain/evidence/your-evidence';
 import { availableQuest } from '@/domain/quests/catalog';
 import { EvidenceCard } from '@/features/evidence';
@@ -52,6 +53,11 @@ export function FormEvidence({ form, questId: known }: FormPart): ReactNode {
         sentence={evidence.sentence}
         verdicts={evidence.verdicts}
       />
+      {evidence.isMostlyTrue && (
+        <Note icon="heart">
+          {"That's hard, and you've kept trying. It's fine to go smaller."}
+        </Note>
+      )}
       {evidence.isMostlyTrue && quest && <SmallerOffer quest={quest} />}
     </View>
   );
