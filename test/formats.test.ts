@@ -16,11 +16,14 @@ const VERSIONS = readdirSync(FOLDER)
   .map(Number)
   .sort((a, b) => a - b);
 
+// Just after the last thing in the fixtures.
+const at = '2027-01-21T14:00:00Z';
+
 const fixture = (version, name) =>
   JSON.parse(readFileSync(`${FOLDER}/format-${version}/${name}.json`, 'utf8'));
 
 const opened = (version) =>
-  testApp({ values: new Map(Object.entries(fixture(version, 'stored'))) });
+  testApp({ at, values: new Map(Object.entries(fixture(version, 'stored'))) });
 
 /** The stored journal as plain rows, read with none of the app's code. */
 function storedRows(version) {
@@ -59,7 +62,7 @@ describe.each(VERSIONS)('format %i', (version) => {
   });
 
   it('imports as exactly the journal that opens', async () => {
-    const app = testApp();
+    const app = testApp({ at });
     await app.import(JSON.stringify(fixture(version, 'backup')));
     expect(contents(app.journal)).toStrictEqual(
       contents(opened(version).journal)
