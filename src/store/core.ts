@@ -35,7 +35,7 @@ export type Core = {
   flush(): void;
   /** Call before the file picker opens: watch taps taken in from then on outlive the import. */
   beginImport(): void;
-  journalBeforeImport(): Journal;
+  receiptsBeforeImport(): Journal['receipts'];
   showToast(text: string): void;
   /** Tells of a failure. Returns false, for the action to pass on. */
   showError(text: string): false;
@@ -70,7 +70,7 @@ export function createCore(services: Services): Core {
     ...open(),
   }));
 
-  let beforeImport: Journal | undefined;
+  let receipts: Journal['receipts'] | undefined;
 
   function showError(text: string): false {
     state.setState({ toast: { text, isError: true } });
@@ -127,9 +127,9 @@ export function createCore(services: Services): Core {
       }
     },
     beginImport() {
-      beforeImport = state.getState().journal;
+      receipts = state.getState().journal.receipts;
     },
-    journalBeforeImport: () => beforeImport ?? state.getState().journal,
+    receiptsBeforeImport: () => receipts ?? state.getState().journal.receipts,
     showToast: (text) => state.setState({ toast: { text, isError: false } }),
     showError,
   };

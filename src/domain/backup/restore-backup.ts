@@ -20,20 +20,20 @@ export function stampEveryAttempt(tables: Tables): Tables {
   return { ...tables, stamps };
 }
 
-const tapsSince = (before: Journal, journal: Journal): Attempt[] =>
+const tapsSince = (before: Journal['receipts'], journal: Journal): Attempt[] =>
   journal.receipts
     .rows()
-    .filter(({ id }) => !before.receipts.get(id))
+    .filter(({ id }) => !before.get(id))
     .flatMap(({ id }) => findAttempt(journal, id) ?? []);
 
 /**
  * The backup's journal, with what belongs to this phone carried over, and the
- * watch taps that have arrived since `beforeImport`, unseen behind the question.
+ * watch taps that have arrived since the import began, unseen behind the question.
  */
 export function restoreBackup(
   { journal, packs }: JournalState,
   { settings, tables }: Backup,
-  beforeImport: Journal
+  receiptsBefore: Journal['receipts']
 ): Journal {
   const restored: Journal = {
     ...tables,
@@ -50,7 +50,7 @@ export function restoreBackup(
     settings.currentQuestId && !currentQuest({ journal: restored, packs })
       ? clearCurrent(restored, settings.currentQuestId)
       : restored;
-  return tapsSince(beforeImport, journal)
+  return tapsSince(receiptsBefore, journal)
     .filter(({ id }) => !findAttempt(available, id))
     .reduce((each, tap) => recordAttempt(each, tap), available);
 }

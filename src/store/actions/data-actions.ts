@@ -31,7 +31,7 @@ export function dataActions(core: Core): DataActions {
 
   return {
     importBackup(backup) {
-      const before = core.journalBeforeImport();
+      const before = core.receiptsBeforeImport();
       const restored = restoreBackup(state.getState(), backup, before);
       if (!core.replace(restored)) return false;
       journalStorage.eraseAtNextFlush();
