@@ -1,5 +1,7 @@
 import { Platform } from 'react-native';
 
+import { installModules } from './install-modules';
+
 const IS_IOS = Platform.OS === 'ios';
 const HOME = IS_IOS
   ? 'file:///var/mobile/Containers/Data/Application/A1'
@@ -53,6 +55,9 @@ function fileSystemModule(phone) {
       const bytes = Buffer.from(text);
       disk.set(this.uri, bytes.subarray(0, phone.freeBytes));
       if (bytes.length > phone.freeBytes) throw noSpace();
+    }
+    textSync() {
+      return disk.get(this.uri).toString();
     }
     async bytes() {
       phone.reads += 1;
@@ -197,15 +202,10 @@ export function fakeFileModules() {
       Object.assign(phone, fresh()).disk.clear();
     },
   };
-  const modules = {
+  installModules({
     FileSystem: fileSystemModule(phone),
     ExpoSharing: sharingModule(phone),
     ExpoDocumentPicker: documentPickerModule(phone),
-  };
-  // jest-expo prefers a package's own mock to `expo.modules`, and this one's never fails.
-  const core = jest.requireMock('expo-modules-core');
-  const { requireNativeModule } = core;
-  core.requireNativeModule = (name) =>
-    modules[name] ?? requireNativeModule(name);
+  });
   return phone;
 }
