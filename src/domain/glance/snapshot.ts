@@ -1,5 +1,5 @@
 import { type Instant, type LocalDate, shiftDays } from '../calendar/dates';
-import { type Journal, type JournalState } from '../journal/journal';
+import { type JournalState } from '../journal/journal';
 import { currentQuest } from '../quests/current-quest';
 
 /** All that leaves the app for the watch, widgets, live activity and shortcuts. */
@@ -21,14 +21,11 @@ function lastStampDate({ journal, today }: JournalState): LocalDate | null {
   return stamp?.date ?? null;
 }
 
-/** A quest set current by a clock that ran ahead would otherwise be live until it caught up. */
-const isLive = ({ settings, device }: Journal, at: Instant): boolean =>
-  (settings.currentQuestSetAt ?? '') <= at && at < (device.liveUntil ?? '');
-
 /** What glance surfaces may know. None of it is the person's own words. */
 export function takeSnapshot(state: JournalState, at: Instant): Snapshot {
   const { stamps, device } = state.journal;
   const quest = currentQuest(state);
+  const isLive = quest && (device.liveUntil ?? '') > at;
   return {
     quest: quest
       ? {
@@ -39,6 +36,6 @@ export function takeSnapshot(state: JournalState, at: Instant): Snapshot {
       : null,
     stampCount: stamps.size,
     lastStampDate: lastStampDate(state),
-    liveUntil: quest && isLive(state.journal, at) ? device.liveUntil : null,
+    liveUntil: isLive ? device.liveUntil : null,
   };
 }
