@@ -31,12 +31,12 @@ export function ReminderSection({ phone }: { phone: Phone }): ReactNode {
         value={permission}
         onChange={(to) => phone.changeSettings({ permission: to })}
       />
+      <span>{`· ${Object.keys(scheduled).length} scheduled`}</span>
       <Tick
         label="Scheduling fails"
         on={doesSchedulingFail}
         onChange={(on) => phone.world.setState({ doesSchedulingFail: on })}
       />
-      <span>{`· ${Object.keys(scheduled).length} scheduled`}</span>
       {systemSettingsOpened > 0 && (
         <span>{`· Settings opened ${systemSettingsOpened}×`}</span>
       )}
