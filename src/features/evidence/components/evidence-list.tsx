@@ -4,7 +4,6 @@ import { View } from 'react-native';
 import { goToToday, ListScreen } from '@/components/screen';
 import {
   Button,
-  Caption,
   EmptyState,
   Filter,
   optionsOf,
@@ -14,13 +13,14 @@ import { searchLog } from '@/domain/evidence/search';
 import { ALL_EVIDENCE, evidenceTally, matches } from '@/domain/evidence/tally';
 import { OUTCOMES, STATS } from '@/domain/journal/model';
 import { wordsOf } from '@/domain/words/fold';
-import { OUTCOME_LABELS, plural, STAT_LABELS } from '@/domain/words/labels';
+import { OUTCOME_LABELS, STAT_LABELS } from '@/domain/words/labels';
 import { useJournal } from '@/store/hooks';
 
 import { useNewestRows } from '../hooks/use-newest-rows';
 import { useSearch } from '../hooks/use-search';
 import { AttemptRow } from './attempt-row';
 import { EvidenceSummary } from './evidence-summary';
+import { SearchCount } from './search-count';
 
 type Props = { header: ReactNode };
 
@@ -79,7 +79,10 @@ function Attempts({ header }: Props): ReactNode {
           onChange={(outcome) => setFilter({ ...filter, outcome })}
         />
       </View>
-      {tally?.attempts === 0 ? (
+      {found && (
+        <SearchCount count={tally?.attempts} one="attempt" many="attempts" />
+      )}
+      {tally?.attempts === 0 && (
         <Button
           variant="outline"
           label={`Clear ${narrowedBy.filter(Boolean).join(' and ')}`}
@@ -88,14 +91,6 @@ function Attempts({ header }: Props): ReactNode {
             setFilter(ALL_EVIDENCE);
           }}
         />
-      ) : (
-        found && (
-          <Caption>
-            {tally
-              ? `${plural(tally.attempts, 'attempt')} found`
-              : 'Searching…'}
-          </Caption>
-        )
       )}
     </ListScreen>
   );

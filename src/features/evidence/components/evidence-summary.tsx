@@ -30,7 +30,6 @@ export function EvidenceSummary(props: Props): ReactNode {
     <Card
       edge="happened"
       accessible
-      aria-live="polite"
       className="justify-center"
       style={{ minHeight }}
       onLayout={({ nativeEvent }) => onHeight(nativeEvent.layout.height)}

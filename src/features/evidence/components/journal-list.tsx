@@ -2,15 +2,15 @@ import { router } from 'expo-router';
 import { type ReactNode, useMemo, useState } from 'react';
 
 import { ListScreen } from '@/components/screen';
-import { Button, Caption, EmptyState, SearchField } from '@/components/ui';
+import { Button, EmptyState, SearchField } from '@/components/ui';
 import { searchJournal } from '@/domain/evidence/search';
 import { wordsOf } from '@/domain/words/fold';
-import { plural } from '@/domain/words/labels';
 import { EntryRow } from '@/features/journal';
 import { useJournal } from '@/store/hooks';
 
 import { useNewestRows } from '../hooks/use-newest-rows';
 import { useSearch } from '../hooks/use-search';
+import { SearchCount } from './search-count';
 
 const everyEntry = (): boolean => true;
 
@@ -76,13 +76,7 @@ export function JournalList({ header }: { header: ReactNode }): ReactNode {
           onChange={setQuery}
         />
       )}
-      {found && found.total !== 0 && (
-        <Caption aria-live="polite">
-          {found.total
-            ? `${plural(found.total, 'entry', 'entries')} found`
-            : 'Searching…'}
-        </Caption>
-      )}
+      {found && <SearchCount count={found.total} one="entry" many="entries" />}
     </ListScreen>
   );
 }
