@@ -10,6 +10,21 @@ const SHORTEST_SCALE = 100;
 // Any larger, and a small phone has no room left for the bars.
 const LARGEST_TEXT = 1.5;
 
+type ColumnProps = { lines: string[]; isFigures?: boolean };
+
+function Column({ lines, isFigures }: ColumnProps): ReactNode {
+  return (
+    <Text
+      aria-hidden
+      tone={isFigures ? 'muted' : 'cream'}
+      maxFontSizeMultiplier={LARGEST_TEXT}
+      className={`leading-[1.625rem] ${isFigures ? 'text-right' : ''}`}
+    >
+      {lines.join('\n')}
+    </Text>
+  );
+}
+
 export function StatChart({ totals }: { totals: StatTotal[] }): ReactNode {
   const scale = Math.max(SHORTEST_SCALE, ...totals.map(({ xp }) => xp));
   const spoken = totals.map(({ stat, xp }) => `${STAT_LABELS[stat]} ${xp}`);
@@ -20,19 +35,8 @@ export function StatChart({ totals }: { totals: StatTotal[] }): ReactNode {
       aria-label={`XP by stat: ${spoken.join(', ')}`}
       className="flex-row gap-3"
     >
-      <View aria-hidden className="shrink">
-        {totals.map(({ stat }) => (
-          <Text
-            key={stat}
-            numberOfLines={1}
-            maxFontSizeMultiplier={LARGEST_TEXT}
-            className="py-0.5"
-          >
-            {STAT_LABELS[stat]}
-          </Text>
-        ))}
-      </View>
-      <View className="min-w-8 flex-1">
+      <Column lines={totals.map(({ stat }) => STAT_LABELS[stat])} />
+      <View className="flex-1">
         {/* Raised by half a bar, so that each is centred on its row. */}
         <View className="absolute inset-x-0 -top-1 bottom-1">
           <Svg width="100%" height="100%">
@@ -53,18 +57,7 @@ export function StatChart({ totals }: { totals: StatTotal[] }): ReactNode {
           </Svg>
         </View>
       </View>
-      <View aria-hidden className="items-end">
-        {totals.map(({ stat, xp }) => (
-          <Text
-            key={stat}
-            tone="muted"
-            maxFontSizeMultiplier={LARGEST_TEXT}
-            className="py-0.5"
-          >
-            {formatNumber(xp)}
-          </Text>
-        ))}
-      </View>
+      <Column lines={totals.map(({ xp }) => formatNumber(xp))} isFigures />
     </Card>
   );
 }
