@@ -2,13 +2,14 @@ import { readFileSync } from 'node:fs';
 
 import { DESK, expect, HELLO, TABLE, test } from './support/test';
 
-/** What a tap can change: the screen, its sheet, its choices and where typing would go. */
+/** What a tap can change: the screen, its sheet, its choices, its errors and where typing would go. */
 const situation = async (page) => ({
   url: page.url(),
   sheets: await page.locator('[aria-modal]').count(),
   chosen: await page
     .locator('[aria-checked=true], [aria-selected=true]')
     .allTextContents(),
+  errors: await page.getByRole('alert').count(),
   typing: await page.locator('input:focus, textarea:focus').count(),
 });
 
@@ -103,10 +104,23 @@ test('the loop, from a quest to its stamp', async ({ app }) => {
     ["I'm going in", TODAY],
     ['How did it go?', 'Actual discomfort'],
     ['Discard', 'Discard this prediction?'],
-    ['Cancel', 'Actual discomfort']
+    ['Cancel', 'Actual discomfort'],
+    ['Edit the fear', 'What did you fear?'],
+    ['Save the fear', 'Actual discomfort'],
+    [/^When was it/, 'gets its stamp'],
+    [app.radio('When was it?', 'Today'), 'Actual discomfort']
   );
   await app.fillOutcome();
-  await doubleTap(app, ['Save', 'Back to Today'], ['Back to Today', TODAY]);
+  await doubleTap(
+    app,
+    ['Save', 'Back to Today'],
+    ['Back to Today', TODAY],
+    [app.role('group', 'Done today').getByRole('button'), 'Delete attempt'],
+    ['Repeat quest', 'See your attempt'],
+    ['See your attempt', 'Your attempts'],
+    ['Back', 'Make smaller'],
+    ["Don't suggest this", 'Suggest this again']
+  );
   expect((await app.stored()).attempts).toHaveLength(1);
 });
 
@@ -141,12 +155,42 @@ test('Quests, and a quest of your own', async ({ app }) => {
   );
 });
 
-test('the Log, its journal and a check-in', async ({ app }) => {
+test('an ask of your own, and its draft', async ({ app }) => {
+  await app.onboard();
+  await doubleTap(
+    app,
+    ['Dismiss', TODAY],
+    ['An ask of your own', "What's the ask?"]
+  );
+  await expect(app.field("What's the ask?")).toBeFocused();
+  await app.type("What's the ask?", 'Ask to swap shifts');
+  await doubleTap(
+    app,
+    [/Change$/, 'What kind of ask?'],
+    ['Done', "What's the ask?"],
+    ['Back', TODAY],
+    ['An ask of your own', 'Your draft was kept'],
+    ['Start over', 'Start over?'],
+    ['Clear the draft', "What's the ask?"]
+  );
+});
+
+test('a check-in', async ({ app, page }) => {
+  await app.loadSample(60);
+  await doubleTap(app, [/^Check in on/, 'Not now']);
+  await page.getByRole('radio', { name: '1', exact: true }).click();
+  await doubleTap(
+    app,
+    ['Save', 'Check in on another'],
+    ['Check in on another', 'Not now'],
+    ['Not now', TODAY]
+  );
+});
+
+test('the Log and its journal', async ({ app }) => {
   await app.loadSample(60);
   await doubleTap(
     app,
-    [/^Check in on/, 'Not now'],
-    ['Not now', TODAY],
     [app.role('tab', 'Log'), 'All outcomes'],
     [/^Outcome:/, 'Cancel'],
     [app.radio('Outcome', 'Yes'), 'All stats'],
@@ -165,6 +209,8 @@ test('the Log, its journal and a check-in', async ({ app }) => {
     app,
     ['Save', 'Write an entry'],
     [/Braver than I thought/, 'Delete entry'],
+    ['Edit', 'Edit entry'],
+    ['Save', 'Delete entry'],
     ['Delete entry', 'Delete this entry?'],
     ['Delete', 'Write an entry']
   );
@@ -180,6 +226,8 @@ test('Progress and Settings', async ({ app }) => {
     [/, stamped$/, /^\d+ January 2027$/],
     ['Back', 'Achievements'],
     [app.role('tab', 'Settings'), 'Your data'],
+    ['Privacy policy', 'Privacy policy'],
+    ['Back', 'Haptics'],
     ['Packs and purchases', 'Restore purchases'],
     ['Back', 'Your data'],
     ['Delete all data', 'Delete all data?'],

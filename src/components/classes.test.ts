@@ -10,8 +10,8 @@ import { mergeClasses } from './ui/variants';
 // A phone draws no focus ring to begin with.
 const FOR_BROWSERS = ['outline-none'];
 
-/** What makes a string into classes: `tv()`, a className, or a constant named for them. */
-function holderOf(node) {
+/** What makes a node into classes: `tv()`, a className, or one of `constants`. */
+function holderOf(node, constants = []) {
   const { parent } = node;
   if (!parent || parent.condition === node || parent.name === node) return null;
   if (/[=!]==/.test(parent.operatorToken?.getText())) return null;
@@ -19,27 +19,33 @@ function holderOf(node) {
     return parent.expression.getText() === 'tv' ? 'tv' : null;
   const name = parent.name?.getText();
   if (name === 'defaultVariants') return null;
-  return /className$|_CLASSES$/i.test(name) ? name : holderOf(parent);
+  return /className$/i.test(name) || constants.includes(name)
+    ? name
+    : holderOf(parent, constants);
 }
 
+const nodesIn = (node) => [node, ...node.getChildren().flatMap(nodesIn)];
+
 function classesIn(file) {
-  const classes = [];
-  (function visit(node) {
-    const isText = ts.isStringLiteral(node) || ts.isTemplateLiteralToken(node);
-    const holder = isText && holderOf(node);
-    if (holder)
-      for (const [name] of node.text.matchAll(/\S+/g))
-        classes.push({ file, holder, name });
-    ts.forEachChild(node, visit);
-  })(
-    ts.createSourceFile(
-      file,
-      readFileSync(file, 'utf8'),
-      ts.ScriptTarget.Latest,
-      true
-    )
+  const text = readFileSync(file, 'utf8');
+  const nodes = nodesIn(
+    ts.createSourceFile(file, text, ts.ScriptTarget.Latest, true)
   );
-  return classes;
+  const constants = nodes
+    .filter(
+      (node) =>
+        ts.isIdentifier(node) && /^[A-Z_]+$/.test(node.text) && holderOf(node)
+    )
+    .map((node) => node.text);
+  return nodes
+    .filter(
+      (node) => ts.isStringLiteral(node) || ts.isTemplateLiteralToken(node)
+    )
+    .flatMap((node) => {
+      const holder = holderOf(node, constants);
+      const names = (holder && node.text.match(/\S+/g)) ?? [];
+      return names.map((name) => ({ file, holder, name }));
+    });
 }
 
 const USED = readdirSync('src', { recursive: true })
