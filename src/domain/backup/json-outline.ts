@@ -4,13 +4,16 @@ import { Refusal } from './refusal';
 const MAX_DEPTH = 32;
 const TOO_DEEP = 'It is nested far too deeply.';
 
-/**
- * A parser's memory goes by how many things it builds, not by their length. A backup
- * has about 30 characters to a value and 300 to a row or list, so these are generous.
- */
+// A parser's memory goes by how many things it builds, not by their length. A backup has
+// about 30 characters to a value, 300 to a row or list, and under 20 keys to a row.
+const CHARACTERS_PER_VALUE = 16;
+const CHARACTERS_PER_ROW = 128;
+const KEYS_PER_ROW = 32;
+const SPARE = 50_000;
+
 const roomIn = ({ length }: string): { values: number; rows: number } => ({
-  values: 50_000 + length / 16,
-  rows: 50_000 + length / 128,
+  values: SPARE + length / CHARACTERS_PER_VALUE,
+  rows: SPARE + length / CHARACTERS_PER_ROW,
 });
 
 /** Stops once it is past `limit`. */
@@ -24,9 +27,10 @@ function count(text: string, mark: string, limit: number): number {
 /** Quick, since it does not tell JSON's commas and brackets from those in a person's words. */
 export function mayHoldTooMuch(text: string): boolean {
   const { values, rows } = roomIn(text);
+  const objects = count(text, '{', rows);
   return (
-    count(text, '{', rows) + count(text, '[', rows) > rows ||
-    count(text, ',', values) > values
+    objects + count(text, '[', rows) > rows ||
+    count(text, ',', values) > Math.min(values, SPARE + objects * KEYS_PER_ROW)
   );
 }
 
@@ -48,20 +52,24 @@ function closingQuote(text: string, start: number): number {
 export function checkOutline(text: string): 'closed' | 'open' | 'broken' {
   const closers: string[] = [];
   let { values, rows } = roomIn(text);
+  let keys = SPARE;
   for (let at = 0; at < text.length; at++) {
     const mark = text[at];
+    if (mark === ' ') continue;
     if (mark === ',') values--;
+    else if (mark === ':') keys--;
     else if (mark === '"') {
       at = closingQuote(text, at);
       if (!',:]} \t\r\n'.includes(text.charAt(at + 1))) return 'broken';
     } else if (mark === '{' || mark === '[') {
       rows--;
+      if (mark === '{') keys += KEYS_PER_ROW;
       const depth = closers.push(mark === '{' ? '}' : ']');
       if (depth > MAX_DEPTH) throw new Refusal(TOO_DEEP);
     } else if ((mark === '}' || mark === ']') && closers.pop() !== mark) {
       return 'broken';
     }
-    if (values < 0 || rows < 0) {
+    if (values < 0 || rows < 0 || keys < 0) {
       throw new Refusal('It holds far too many values for its size.');
     }
   }

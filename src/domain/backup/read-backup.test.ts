@@ -93,6 +93,7 @@ describe('a file built to exhaust memory', () => {
     ['a table', withKeys({ attempts: zeros.map(() => ({})) })],
     ['settings', withSettings({ areas: zeros })],
     ['an extra key', withKeys({ extra: zeros })],
+    ['many keys', withSettings({ ...zeros.map(() => 'a few more words') })],
     ['many short lists', withKeys({ x: Array(20_000).fill(zeros.slice(-10)) })],
     ['spaced rows', `{"attempts":[${`{},${' '.repeat(20)}`.repeat(1e5)}{}]}`],
   ])('through %s is refused before it is parsed', (_, text) => {
