@@ -315,6 +315,20 @@ describe('a backup', () => {
     expect([phone.files.saved(), hasSheet()]).toEqual([{}, false]);
   });
 
+  it('that was shared stays in the cache until the next start', async () => {
+    const copies = () =>
+      Array.from(phone.files.disk.keys()).filter((uri) =>
+        uri.endsWith('.json')
+      );
+    await onboard();
+    await tab('Settings');
+    await tap(/^Export backup/);
+    await whileAway(() => {});
+    expect(copies()).toHaveLength(1);
+    await relaunch();
+    expect(copies()).toEqual([]);
+  });
+
   it('from the first release is imported, stored and exported whole', async () => {
     const text = readFileSync(
       require.resolve('./fixtures/format-1/backup.json'),

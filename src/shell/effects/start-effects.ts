@@ -1,5 +1,6 @@
 import { ALL_EVIDENCE, evidenceTally } from '@/domain/evidence/tally';
 import { type AppStore } from '@/store/app-store';
+import { succeeds } from '@/store/succeeds';
 
 import { watchMidnight } from './midnight';
 import { reminderSync } from './reminder-sync';
@@ -42,8 +43,15 @@ export function startEffects(store: AppStore): () => void {
     catchUpSoon();
   }
 
+  // Not at each return to the front, when an Android app may still be reading a shared backup.
+  const cacheTimer = setTimeout(
+    () => succeeds(services.backupFiles.clearCache),
+    SETTLE_MS
+  );
+
   const stops = [
     () => clearTimeout(timer),
+    () => clearTimeout(cacheTimer),
     watchMidnight(store),
     expireToasts(store),
     services.billing.onReport(actions.takeStoreReport),
