@@ -33,12 +33,12 @@ export function StatChart({ totals }: { totals: StatTotal[] }): ReactNode {
       accessible
       role="img"
       aria-label={`XP by stat: ${spoken.join(', ')}`}
-      className="flex-row gap-3"
+      className="flex-row"
     >
       <Column lines={totals.map(({ stat }) => STAT_LABELS[stat])} />
       <View className="flex-1">
         {/* Raised by half a bar, so that each is centred on its row. */}
-        <View className="absolute inset-x-0 -top-1 bottom-1">
+        <View className="absolute inset-x-3 -top-1 bottom-1">
           <Svg width="100%" height="100%">
             {totals.map(({ stat, xp }, row) => {
               const y = `${(100 * (row + 0.5)) / totals.length}%`;
