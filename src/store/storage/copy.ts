@@ -101,11 +101,11 @@ export class Copy {
     }
     this.hasRoot = true;
     this.current = stored;
-    succeeds(() => this.removeUnlisted(stored));
   }
 
   flush(): void {
     try {
+      if (this.current) this.removeUnlisted(this.current);
       this.file.flush();
       this.isSound = true;
     } catch (error) {

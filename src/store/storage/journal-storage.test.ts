@@ -61,7 +61,7 @@ describe('a power cut', () => {
   });
 });
 
-it('writes only the pages that changed, leaves no old ones, and syncs nothing on the tap', () => {
+it('writes only the pages that changed, and leaves syncing and old pages to the flush', () => {
   const app = flushedApp(2_020);
   const { size } = app.values;
   const set = jest.spyOn(app.values, 'set');
@@ -76,8 +76,9 @@ it('writes only the pages that changed, leaves no old ones, and syncs nothing on
     'journal-b:stamps',
     'journal-b:root',
   ]);
-  expect(app.values.size).toBe(size);
   expect(trim).not.toHaveBeenCalled();
+  app.actions.flush();
+  expect(app.values.size).toBe(size);
 });
 
 describe('files that cannot be read', () => {

@@ -55,7 +55,7 @@ class Life {
     const hasRoom = diskOf(this.app).freeBytes === Infinity;
     if (this.isDying || !hasRoom || level.length === 0) return;
     this.sound = new Set(level);
-    this.flushedIndex = this.saved.length - 1;
+    this.flushedIndex = this.saved.lastIndexOf(this.state);
   }
 
   /** Stops the app in the middle of a save or the flush after it. */
@@ -110,7 +110,6 @@ class Life {
     expect(this.saved.lastIndexOf(this.state)).toBeGreaterThanOrEqual(
       canRead.length > 0 ? this.flushedIndex : 0
     );
-    this.saved.push(this.state);
   }
 }
 
