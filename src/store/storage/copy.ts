@@ -6,6 +6,7 @@ import {
   checkRoot,
   LIMIT_KEY,
   type PageKey,
+  pageText,
   parsePageKey,
   passesChecksum,
   readPage,
@@ -84,7 +85,7 @@ export class Copy {
         if (this.checkedPages.has(page)) return;
         const text = newPages?.get(page);
         if (text !== undefined || !passesChecksum(file, page)) {
-          file.set(page.key, text ?? JSON.stringify(rows));
+          file.set(page.key, text ?? pageText(rows));
         }
         this.checkedPages.add(page);
       });

@@ -81,6 +81,17 @@ it('writes only the pages that changed, and leaves syncing and old pages to the 
   expect(app.values.size).toBe(size);
 });
 
+it('stores any text exactly, in a repaired copy too', () => {
+  const fear = 'They’ll say \\“no” 😬 \\u2019 לא \ud83d';
+  const app = flushedApp([fear]);
+  for (const name of COPIES) {
+    mmkvOf(app, name).loseChecksum();
+    app.restart();
+    app.actions.flush();
+  }
+  expect(fearsOf(app.journal)).toEqual([fear]);
+});
+
 describe('files that cannot be read', () => {
   it.each([
     ['with the sequence note', () => {}],

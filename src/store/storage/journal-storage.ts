@@ -9,6 +9,7 @@ import {
   type PageKey,
   pageKey,
   pagesChecksum,
+  pageText,
   type Root,
   rootText,
   type StoredJournal,
@@ -158,7 +159,7 @@ export class JournalStorage {
       numbers[name] = journal[name].pages.map((rows) => {
         let page = this.saved?.stored.pages.get(rows);
         if (!page) {
-          const text = JSON.stringify(rows);
+          const text = pageText(rows);
           page = pageKey(name, ++this.lastNumber, text);
           newPages.set(page, text);
         }

@@ -42,6 +42,19 @@ export type StoredJournal = {
   pages: Map<Page<unknown>, PageKey>;
 };
 
+const escapeUnit = (unit: string): string =>
+  `\\u${unit.charCodeAt(0).toString(16).padStart(4, '0')}`;
+
+/**
+ * One curly quote or emoji makes a whole page much slower to decode at each
+ * start, so they are escaped. Letters are not: other scripts would treble in size.
+ */
+export const pageText = (rows: Page<unknown>): string =>
+  JSON.stringify(rows).replace(
+    /[\u2000-\u2bff\ud800-\udfff\ufe0f]/g,
+    escapeUnit
+  );
+
 export function pageKey(table: string, number: number, text: string): PageKey {
   const sum = checksumOfText(text, number);
   return { key: `${table}/${number}/${sum}`, table, number, checksum: sum };
