@@ -45,7 +45,13 @@ const clipped = (page) =>
           style.textOverflow === 'ellipsis'
         )
           return false;
-        const { left, right } = each.getBoundingClientRect();
+        // A space may hang past the end of its line, so part of a sentence is measured without it.
+        const words = new Range();
+        words.setStart(each.firstChild, 0);
+        words.setEnd(each.firstChild, each.firstChild.data.trimEnd().length);
+        const { left, right } = (
+          style.display === 'inline' ? words : each
+        ).getBoundingClientRect();
         const box = each.parentElement.getBoundingClientRect();
         return (
           left < Math.max(0, box.left) - 1 ||
