@@ -1,13 +1,12 @@
-import { FlashList, type FlashListRef } from '@shopify/flash-list';
 import { useScrollToTop } from 'expo-router';
 import {
   type ComponentType,
+  memo,
   type ReactNode,
-  useCallback,
   useRef,
   useState,
 } from 'react';
-import { Platform, View } from 'react-native';
+import { FlatList, Platform, View } from 'react-native';
 
 import { Frame, type FrameProps } from './frame';
 
@@ -17,16 +16,26 @@ type Props<Item> = FrameProps & {
   /** Shown in place of the rows when there are none. */
   empty?: ReactNode;
   onEndReached?: () => void;
+  /** About how many rows fill the first screen. These are drawn at once. */
+  rowsInView?: number;
   /** Scrolls away above the rows. */
   children: ReactNode;
 };
 
-// New rows arrive at the top, where they should be seen.
-const FROM_THE_TOP = { disabled: true };
-
-const A_SCREENFUL_AT_ONCE = { initialDrawBatchSize: 10 };
-
 const idOf = (item: { id: string }): string => item.id;
+
+function PaddedRow<Item>({
+  item,
+  Row,
+}: { item: Item } & Pick<Props<Item>, 'Row'>): ReactNode {
+  return (
+    <View className="px-4 pb-2.5">
+      <Row item={item} />
+    </View>
+  );
+}
+
+const Cell = memo(PaddedRow) as typeof PaddedRow;
 
 /** A screen whose rows are virtualised. */
 export function ListScreen<Item extends { id: string }>({
@@ -34,35 +43,29 @@ export function ListScreen<Item extends { id: string }>({
   Row,
   empty,
   onEndReached,
+  rowsInView = 8,
   children,
   ...frame
 }: Props<Item>): ReactNode {
-  const list = useRef<FlashListRef<Item>>(null);
+  const list = useRef<FlatList<Item>>(null);
   useScrollToTop(list);
   const [isInUse, setIsInUse] = useState(false);
-  const renderItem = useCallback(
-    ({ item }: { item: Item }) => (
-      <View className="px-4 pb-2.5">
-        <Row item={item} />
-      </View>
-    ),
-    [Row]
-  );
   return (
     <Frame {...frame}>
-      <FlashList
+      <FlatList
         ref={list}
         data={items}
         keyExtractor={idOf}
-        renderItem={renderItem}
+        renderItem={({ item }) => <Cell item={item} Row={Row} />}
         onEndReached={onEndReached}
         // Rows below the screen wait until it is touched, so that a tap draws only what shows.
-        drawDistance={isInUse ? 250 : 0}
+        windowSize={isInUse ? 7 : 1}
+        initialNumToRender={rowsInView}
         onTouchStart={() => setIsInUse(true)}
         onScroll={() => setIsInUse(true)}
-        overrideProps={A_SCREENFUL_AT_ONCE}
         onEndReachedThreshold={1}
-        maintainVisibleContentPosition={FROM_THE_TOP}
+        // Android would detach the search field above the rows as it scrolls away.
+        removeClippedSubviews={false}
         keyboardShouldPersistTaps="handled"
         keyboardDismissMode={Platform.OS === 'android' ? 'on-drag' : 'none'}
         automaticallyAdjustKeyboardInsets

@@ -60,7 +60,7 @@ export function SectionedScreen(props: Props): ReactNode {
   }, []);
 
   return opened.map((name) => (
-    // A hidden section keeps its size: a list with none would draw every row.
+    // A hidden section keeps its size, and so its list keeps its place.
     <View
       key={name}
       aria-hidden={name !== shown}

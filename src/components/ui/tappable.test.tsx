@@ -33,7 +33,7 @@ it('a button that was busy gives the phone its label to say instead', () => {
   });
 });
 
-it('a recycled row blanks the label that Android would go on reading', () => {
+it('an unlocked row blanks the label that Android would go on reading', () => {
   render(<LinkCard aria-label="Ask them out, locked" onPress={nothing} />);
   screen.rerender(<LinkCard onPress={nothing} />);
   expect(nativeProps('button').accessibilityLabel).toBe(
