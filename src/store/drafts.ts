@@ -14,10 +14,11 @@ export type Draft<Kind extends DraftKind> = Partial<DraftFields[Kind]>;
 
 export type Drafts = {
   read<Kind extends DraftKind>(key: DraftKey<Kind>): Draft<Kind> | undefined;
-  /** False when the draft could not be written. */
+  /** False when the draft could not be written, and then `onFailure` gets the cause. */
   write<Kind extends DraftKind>(
     key: DraftKey<Kind>,
-    fields: NoInfer<Draft<Kind>>
+    fields: NoInfer<Draft<Kind>>,
+    onFailure?: (error: unknown) => void
   ): boolean;
   remove(...keys: DraftKey[]): void;
   keys(): DraftKey[];
@@ -41,12 +42,14 @@ export function openDrafts(storage: Storage): Drafts {
       const value = parseJson(unlessFails(() => file.get(key)));
       return isRecord(value) ? (value as Draft<Kind>) : undefined;
     },
-    write(key, fields) {
+    write(key, fields, onFailure) {
       flushAfterPause();
-      return succeeds(() =>
-        Object.keys(fields).length > 0
-          ? file.set(key, JSON.stringify(fields))
-          : file.remove(key)
+      return succeeds(
+        () =>
+          Object.keys(fields).length > 0
+            ? file.set(key, JSON.stringify(fields))
+            : file.remove(key),
+        onFailure
       );
     },
     remove: (...keys) =>

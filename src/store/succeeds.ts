@@ -8,11 +8,15 @@ export function unlessFails<Result>(work: () => Result): Result | undefined {
 }
 
 /** Runs a storage call that may throw, as on a full disk, and tells whether it got through. */
-export function succeeds(work: () => unknown): boolean {
+export function succeeds(
+  work: () => unknown,
+  onFailure?: (error: unknown) => void
+): boolean {
   try {
     work();
     return true;
-  } catch {
+  } catch (error) {
+    onFailure?.(error);
     return false;
   }
 }

@@ -11,6 +11,7 @@ import { type z } from 'zod';
 import { type DraftFields } from '@/domain/journal/forms';
 import { type Draft, type DraftKey, type DraftKind } from '@/store/drafts';
 import { useAppStore } from '@/store/hooks';
+import { describeFailure } from '@/store/storage/describe-failure';
 
 export type DraftForm<Input extends FieldValues, Output> = {
   form: UseFormReturn<Input, unknown, Output>;
