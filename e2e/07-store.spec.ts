@@ -86,7 +86,7 @@ test('after a revocation, an attempt stays whole and a prediction can be finishe
   await app.phone((phone) => phone.services.billing.revoke('dating'));
   await app.seesNo('Current quest');
 
-  await app.tap(/^How did it go\?/i);
+  await app.tap(/How did it go\?$/);
   await app.fillOutcome();
   await app.tap('Save');
   await app.tap('Back to Today');

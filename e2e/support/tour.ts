@@ -119,7 +119,7 @@ export const TOURS = {
       'Edit the fear',
       'Save the fear',
     ]);
-    await app.fillOutcome({ verdict: 'Not at all' });
+    await app.fillOutcome({ verdict: 'Not at all', day: 'Today' });
     await everyTap(app, visit, ['Save', 'Back to Today']);
     await app.open(`/attempt/${TABLE.id}`);
     await app.role('group', 'Common fears').getByRole('button').first().click();

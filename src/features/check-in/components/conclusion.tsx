@@ -52,7 +52,7 @@ export function Conclusion({
           }
         </Note>
       )}
-      <Card className="gap-1.5 bg-card">
+      <Card className="gap-1.5">
         <Eyebrow tone="happened">{nameDay(attempt.date, state.today)}</Eyebrow>
         <Text variant="display">{attempt.questTitle}</Text>
         <GapBars attempt={attempt} lookingBack={checkIn.rating} />
