@@ -18,7 +18,7 @@ const config: ExpoConfig = {
   userInterfaceStyle: 'dark',
   backgroundColor: palette.night,
   icon: './assets/icon.png',
-  experiments: { typedRoutes: true },
+  experiments: { typedRoutes: true, reactCompiler: true },
   ios: {
     bundleIdentifier: APP_ID,
     buildNumber: String(BUILD_NUMBER),

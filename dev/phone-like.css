@@ -8,10 +8,7 @@ body * {
   scrollbar-width: none;
 }
 
-/*
- * On a phone a covered screen keeps its size. The router's web version takes it
- * out of the layout, and FlashList then measures each row as 0 and draws them all.
- */
+/* On a phone a covered screen keeps its size and place. The router's web version takes it out of the layout. */
 #root [aria-hidden='true'][style*='display: none'],
 #root [style*='z-index: -1'] > [aria-hidden='true'] {
   display: flex !important;

@@ -1,11 +1,13 @@
 import { DarkTheme, Stack, ThemeProvider } from 'expo-router';
 import { StatusBar } from 'expo-status-bar';
-import { type ReactNode } from 'react';
+import { type ReactNode, useEffect } from 'react';
 import { useReducedMotion } from 'react-native-reanimated';
 
+import { loadForms } from '@/components/form';
 import { colors } from '@/components/ui';
 import { useAppState } from '@/store/hooks';
 
+import { whenIdle } from './idle-work';
 import { journalRoutes } from './journal-routes';
 import { routeFiles } from './route-files';
 import { useReminderTaps } from './use-reminder-taps';
@@ -25,6 +27,7 @@ export function RootLayout(): ReactNode {
   const onboarded = useAppState((state) => state.journal.settings.onboarded);
   const animation = useReducedMotion() ? 'none' : 'default';
   useReminderTaps();
+  useEffect(() => whenIdle(() => loadForms()), []);
   return (
     <ThemeProvider value={THEME}>
       <StatusBar style="light" />

@@ -1,4 +1,4 @@
-import { type ReactNode, use } from 'react';
+import { type ReactNode } from 'react';
 import {
   type Control,
   type FieldValues,
@@ -7,7 +7,7 @@ import {
   useController,
 } from 'react-hook-form';
 
-import { Reveal } from '@/components/screen';
+import { useReveal } from '@/components/screen';
 import {
   Caption,
   Choices,
@@ -39,7 +39,7 @@ function useBinding<Values extends FieldValues>({
   optional,
 }: Bound<Values>): Binding<Values> {
   const { field, fieldState } = useController({ control, name });
-  const reveal = use(Reveal);
+  const reveal = useReveal();
   return {
     value: field.value,
     onChange: field.onChange,
@@ -50,7 +50,7 @@ function useBinding<Values extends FieldValues>({
       error: fieldState.error?.message,
       // The form focuses its first field in error: scroll there, and leave the keyboard down.
       ref: (view) => {
-        if (view) field.ref({ focus: () => reveal?.(view) });
+        if (view) field.ref({ focus: () => reveal(view) });
       },
     },
   };

@@ -2,13 +2,13 @@ import { renderRoutes } from '@test/render-routes';
 import { act, fireEvent, screen } from '@testing-library/react-native';
 import { AccessibilityInfo } from 'react-native';
 
-import { Screen } from '@/components/screen';
+import { FormScreen } from '@/components/screen';
 import { entryForm } from '@/domain/journal/forms';
 
 import { FormText } from './form-fields';
 import { useDraftForm } from './use-draft-form';
 
-const WARNING = /out of space, so this draft isn't being kept/;
+const WARNING = /This draft isn't being kept.* Free up some space/;
 
 function Entry() {
   const { form } = useDraftForm('entry/new', entryForm, {
@@ -16,9 +16,9 @@ function Entry() {
     mood: null,
   });
   return (
-    <Screen>
+    <FormScreen>
       <FormText control={form.control} name="body" label="Your words" />
-    </Screen>
+    </FormScreen>
   );
 }
 

@@ -1,7 +1,12 @@
 import { LinearGradient } from 'expo-linear-gradient';
-import { createContext, Fragment, type ReactNode, use } from 'react';
+import {
+  type ComponentType,
+  createContext,
+  Fragment,
+  type ReactNode,
+  use,
+} from 'react';
 import { View } from 'react-native';
-import { KeyboardStickyView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { colors, IconButton, Text } from '@/components/ui';
@@ -25,31 +30,24 @@ export type FrameProps = {
 };
 
 type Props = FrameProps & {
+  /** Wraps the footer. */
+  Dock?: ComponentType<{ children?: ReactNode }>;
   onFooterHeight?: (height: number) => void;
   children: ReactNode;
 };
-
-function AboveKeyboard({ children }: { children?: ReactNode }): ReactNode {
-  const homeBar = useSafeAreaInsets().bottom;
-  return (
-    <KeyboardStickyView offset={{ opened: homeBar }}>
-      {children}
-    </KeyboardStickyView>
-  );
-}
 
 export function Frame({
   back,
   onBack,
   action,
   footer,
+  Dock = Fragment,
   onFooterHeight,
   children,
 }: Props): ReactNode {
   const insets = useSafeAreaInsets();
   const isTab = use(AboveTabBar);
   const homeBar = isTab ? 0 : insets.bottom;
-  const Dock = isTab ? Fragment : AboveKeyboard;
   const toast = useToast();
   return (
     <LinearGradient

@@ -1,4 +1,5 @@
 export { DeadEndScreen, NotFoundScreen } from './dead-end-screen';
+export { FormScreen, useReveal } from './form-screen';
 export { AboveTabBar } from './frame';
 export { ListScreen } from './list-screen';
 export {
@@ -8,7 +9,7 @@ export {
   pathToCheckIn,
   pathToEdit,
 } from './navigation';
-export { Reveal, Screen } from './screen';
+export { Screen } from './screen';
 export { SectionedScreen } from './sectioned-screen';
 export { TabTitle } from './tab-title';
 export { useLastSeen } from './use-last-seen';

@@ -61,6 +61,7 @@ export function ListScreen<Item extends { id: string }>({
         // Rows below the screen wait until it is touched, so that a tap draws only what shows.
         windowSize={isInUse ? 7 : 1}
         initialNumToRender={rowsInView}
+        updateCellsBatchingPeriod={0}
         onTouchStart={() => setIsInUse(true)}
         onScroll={() => setIsInUse(true)}
         onEndReachedThreshold={1}

@@ -9,7 +9,6 @@ export { Dialog } from './dialog';
 export { DoubleTapGuard } from './double-tap-guard';
 export { EmptyState } from './empty-state';
 export { Field, type FieldProps } from './field';
-export { Glow } from './glow';
 export { Glyph } from './glyph';
 export { Icon, IconButton, type IconName } from './icon';
 export { Input, type InputProps } from './input';

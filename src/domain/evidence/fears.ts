@@ -15,7 +15,7 @@ const GENERAL_FEARS = [
 ];
 
 /** The same for two fears that differ only in case, accents, punctuation and spacing. */
-const fearKey = (text: string): string => fold(text).replaceAll(' ', '');
+const fearKey = (text: string): string => fold(text, '');
 
 export const isSameFear = (a: string, b: string): boolean =>
   a === b || (fearKey(a) !== '' && fearKey(a) === fearKey(b));

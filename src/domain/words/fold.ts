@@ -14,6 +14,8 @@ const SPELT_OUT: Record<string, string> = {
   ẞ: 'SS',
 };
 const GAPS = /[\s\p{P}\p{Sm}\p{Cf}^]+/gu;
+// The same for ASCII alone. Unicode's tables are slow to compile and to search.
+const ASCII_GAPS = /[^A-Z0-9$]+/g;
 
 /** Text without case, accents or apostrophes. It holds each of the text's `wordsOf`, and is far cheaper than `fold`. */
 export function foldLetters(text: string): string {
@@ -27,9 +29,13 @@ export function foldLetters(text: string): string {
     .normalize('NFC');
 }
 
-/** Text without case, accents or punctuation: its words, one space apart. */
-export const fold = (text: string): string =>
-  foldLetters(text).replace(GAPS, ' ').trim();
+/** Text without case, accents or punctuation: its words, with `gap` between them. */
+export function fold(text: string, gap: string = ' '): string {
+  const letters = foldLetters(text);
+  return letters
+    .replace(BEYOND_ASCII.test(letters) ? GAPS : ASCII_GAPS, gap)
+    .trim();
+}
 
 export const wordsOf = (text: string): string[] =>
   fold(text).split(' ').filter(Boolean);

@@ -1,7 +1,7 @@
-import { ALL_EVIDENCE, evidenceTally } from '@/domain/evidence/tally';
 import { type AppStore } from '@/store/app-store';
 import { succeeds } from '@/store/succeeds';
 
+import { countAhead } from './count-ahead';
 import { watchMidnight } from './midnight';
 import { reminderSync } from './reminder-sync';
 import { snapshotSync } from './snapshot-sync';
@@ -22,8 +22,6 @@ export function startEffects(store: AppStore): () => void {
     actions.flush();
     void reminders();
     void snapshot.publish();
-    // Counted ahead, so that the first tap on Log does not pay for years of attempts.
-    evidenceTally(state.getState().journal, ALL_EVIDENCE);
   }
 
   function catchUp(): void {
@@ -53,6 +51,7 @@ export function startEffects(store: AppStore): () => void {
     () => clearTimeout(timer),
     () => clearTimeout(cacheTimer),
     watchMidnight(store),
+    countAhead(store),
     expireToasts(store),
     services.billing.onReport(actions.takeStoreReport),
     services.glance.onInbox(

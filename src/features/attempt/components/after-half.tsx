@@ -3,7 +3,7 @@ import { type ReactNode, useState } from 'react';
 import { View } from 'react-native';
 
 import { DraftNotice } from '@/components/form';
-import { goBack, Screen } from '@/components/screen';
+import { FormScreen, goBack } from '@/components/screen';
 import { Card, ConfirmButton, IconButton, Title } from '@/components/ui';
 import { recentlyIncomplete } from '@/domain/attempts/incomplete';
 import { type Prediction, type QuestFacts } from '@/domain/journal/model';
@@ -52,7 +52,7 @@ export function AfterHalf({
     );
 
   return (
-    <Screen
+    <FormScreen
       back={facts?.questTitle ?? ask?.title}
       onBack={prediction ? undefined : onEditFear}
       action={
@@ -99,6 +99,6 @@ export function AfterHalf({
       <DraftNotice draft={draft} />
       <OutcomeFields form={form} />
       <NoteField form={form} />
-    </Screen>
+    </FormScreen>
   );
 }

@@ -1,7 +1,7 @@
 import { type ReactNode } from 'react';
 
 import { DraftNotice } from '@/components/form';
-import { goToToday, Screen } from '@/components/screen';
+import { FormScreen, goToToday } from '@/components/screen';
 import { Button, Title } from '@/components/ui';
 import { type Quest } from '@/domain/journal/model';
 import { OWN_ASK_LABEL } from '@/domain/words/labels';
@@ -37,7 +37,7 @@ export function BeforeHalf({ quest, draft, onAlreadyDone }: Props): ReactNode {
   }
 
   return (
-    <Screen
+    <FormScreen
       back={quest?.title ?? 'Today'}
       footer={
         <>
@@ -57,6 +57,6 @@ export function BeforeHalf({ quest, draft, onAlreadyDone }: Props): ReactNode {
       <FearFields {...part} />
       <FormEvidence {...part} />
       {quest && <ScriptCard questId={quest.id} />}
-    </Screen>
+    </FormScreen>
   );
 }

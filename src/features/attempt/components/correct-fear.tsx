@@ -1,6 +1,6 @@
 import { type ReactNode } from 'react';
 
-import { goBack, Screen } from '@/components/screen';
+import { FormScreen, goBack } from '@/components/screen';
 import { Button, Text, Title } from '@/components/ui';
 import { type Prediction } from '@/domain/journal/model';
 import { useActions } from '@/store/hooks';
@@ -27,7 +27,7 @@ export function CorrectFear({ prediction, form, onDone }: Props): ReactNode {
   }
 
   return (
-    <Screen
+    <FormScreen
       back={prediction.questTitle}
       // A correction that cannot be saved stays a draft, and the form opens on it again.
       onBack={async () => (await save()) || goBack()}
@@ -38,6 +38,6 @@ export function CorrectFear({ prediction, form, onDone }: Props): ReactNode {
         Keep it as it was before you went in. That is what makes it evidence.
       </Text>
       <FearFields form={form} questId={prediction.questId} />
-    </Screen>
+    </FormScreen>
   );
 }

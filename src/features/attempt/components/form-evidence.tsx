@@ -1,8 +1,8 @@
-import { type ReactNode, use, useEffect, useRef, useState } from 'react';
+import { type ReactNode, useEffect, useRef, useState } from 'react';
 import { useWatch } from 'react-hook-form';
 import { View } from 'react-native';
 
-import { Reveal } from '@/components/screen';
+import { useReveal } from '@/components/screen';
 import { Note } from '@/components/ui';
 import { yourEvidence } from '@/domain/evidence/your-evidence';
 import { availableQuest } from '@/domain/quests/catalog';
@@ -27,7 +27,7 @@ export function FormEvidence({ form, questId: known }: FormPart): ReactNode {
     name: ['fearText', 'fearLevel'],
   });
   const [levelOnArrival] = useState(fearLevel);
-  const reveal = use(Reveal);
+  const reveal = useReveal();
   const part = useRef<View>(null);
 
   useEffect(() => {
@@ -36,7 +36,7 @@ export function FormEvidence({ form, questId: known }: FormPart): ReactNode {
       const hasError =
         form.getFieldState('fearText').invalid ||
         form.getFieldState('ask.title').invalid;
-      if (part.current && !hasError) reveal?.(part.current, FIRST_POINTS);
+      if (part.current && !hasError) reveal(part.current, FIRST_POINTS);
     }, PAUSE_MS);
     return () => clearTimeout(timer);
   }, [fearLevel, form, levelOnArrival, reveal]);

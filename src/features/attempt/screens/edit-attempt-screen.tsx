@@ -4,10 +4,10 @@ import { Controller } from 'react-hook-form';
 
 import { DraftNotice, useDraftForm } from '@/components/form';
 import {
+  FormScreen,
   goBack,
   goToToday,
   NotFoundScreen,
-  Screen,
   useLastSeen,
 } from '@/components/screen';
 import { Title } from '@/components/ui';
@@ -46,7 +46,7 @@ function EditAttempt({ attempt }: { attempt: Attempt }): ReactNode {
     draft.submit((form) => editAttempt(attempt, form), goBack);
 
   return (
-    <Screen
+    <FormScreen
       back={attempt.questTitle}
       footer={
         <Controller
@@ -71,7 +71,7 @@ function EditAttempt({ attempt }: { attempt: Attempt }): ReactNode {
       <FearFields form={draft.form} questId={attempt.questId} />
       <OutcomeFields form={draft.form} />
       <NoteField form={draft.form} saved={noteOf(journal, attempt.id)} />
-    </Screen>
+    </FormScreen>
   );
 }
 

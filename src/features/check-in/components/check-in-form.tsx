@@ -6,7 +6,7 @@ import {
   FormText,
   useDraftForm,
 } from '@/components/form';
-import { goBack, Screen } from '@/components/screen';
+import { FormScreen, goBack } from '@/components/screen';
 import {
   Button,
   Card,
@@ -48,7 +48,7 @@ export function CheckInForm({
   const save = (): void => draft.submit((form) => checkIn(attempt.id, form));
 
   return (
-    <Screen
+    <FormScreen
       back="Check-in"
       action={
         !earlier && (
@@ -110,6 +110,6 @@ export function CheckInForm({
           onPress={onPassOver}
         />
       )}
-    </Screen>
+    </FormScreen>
   );
 }

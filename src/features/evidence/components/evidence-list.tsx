@@ -52,7 +52,7 @@ function Attempts({ header }: Props): ReactNode {
   }
 
   return (
-    <ListScreen {...rows} Row={AttemptRow}>
+    <ListScreen {...rows} Row={AttemptRow} rowsInView={3}>
       {header}
       <EvidenceSummary
         tally={tally}

@@ -1,4 +1,4 @@
-import { type ReactNode } from 'react';
+import { Fragment, type ReactNode } from 'react';
 import { View } from 'react-native';
 import Svg, { Rect } from 'react-native-svg';
 
@@ -8,35 +8,37 @@ import { type Attempt } from '@/domain/journal/model';
 
 type Bar = { name: string; rating: number; tone: Tone };
 
+const RAISED_BY_HALF_A_BAR = { position: 'absolute', top: -4 } as const;
+
 /** The dotted outline is the part of the fear that never arrived. */
-function Track({
-  bar,
-  feared,
-}: {
-  bar: Bar;
-  feared: number | null;
-}): ReactNode {
-  const { rating, tone } = bar;
+function Tracks({ bars, feared }: { bars: Bar[]; feared: number }): ReactNode {
+  const yOf = (row: number): string => `${(100 * (row + 0.5)) / bars.length}%`;
   return (
-    <View className="flex-1 justify-center">
-      <Svg width="100%" height={8}>
-        {feared !== null && feared > rating && (
-          <Rect
-            y={0.5}
-            width={`${feared * 10 - 0.4}%`}
-            height={7}
-            rx={3.5}
-            fill="none"
-            stroke={colors.muted}
-            strokeDasharray="2 3"
-          />
-        )}
-        <Rect
-          width={rating > 0 ? `${rating * 10}%` : 3}
-          height={8}
-          rx={4}
-          fill={colors[tone]}
-        />
+    <View className="flex-1">
+      <Svg width="100%" height="100%" style={RAISED_BY_HALF_A_BAR}>
+        {bars.map(({ name, rating, tone }, row) => (
+          <Fragment key={name}>
+            {feared > rating && (
+              <Rect
+                y={yOf(row)}
+                width={`${feared * 10 - 0.4}%`}
+                height={8}
+                rx={4}
+                fill="none"
+                stroke={colors.muted}
+                strokeDasharray="2 3"
+              />
+            )}
+            <Rect
+              y={yOf(row)}
+              width={rating > 0 ? `${rating * 10}%` : 3}
+              height={8}
+              rx={4}
+              fill={colors[tone]}
+              stroke={colors[tone]}
+            />
+          </Fragment>
+        ))}
       </Svg>
     </View>
   );
@@ -76,11 +78,7 @@ export function GapBars({ attempt, lookingBack }: Props): ReactNode {
           </View>
         ))}
       </View>
-      <View className="flex-1">
-        {bars.map((bar) => (
-          <Track key={bar.name} bar={bar} feared={attempt.fearLevel} />
-        ))}
-      </View>
+      <Tracks bars={bars} feared={attempt.fearLevel ?? 0} />
       {gap !== null && (
         <View className="min-w-11 items-center justify-center">
           <Text variant="display" className="-mb-1">

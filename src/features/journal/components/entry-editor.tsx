@@ -6,7 +6,7 @@ import {
   FormText,
   useDraftForm,
 } from '@/components/form';
-import { goBack, Screen } from '@/components/screen';
+import { FormScreen, goBack } from '@/components/screen';
 import { Button, optionsOf, Text, Title } from '@/components/ui';
 import { nameMoment } from '@/domain/calendar/dates';
 import { attemptOf } from '@/domain/journal/entries';
@@ -29,7 +29,7 @@ export function EntryEditor({ entry }: { entry?: JournalEntry }): ReactNode {
     draft.submit((form) => saveEntry(form, entry), goBack);
 
   return (
-    <Screen
+    <FormScreen
       back={entry ? nameMoment(entry.createdAt, today, clock) : 'Journal'}
       footer={<Button label="Save" onPress={save} />}
     >
@@ -54,6 +54,6 @@ export function EntryEditor({ entry }: { entry?: JournalEntry }): ReactNode {
         placeholder="What did you learn? How did it feel?"
         size="long"
       />
-    </Screen>
+    </FormScreen>
   );
 }

@@ -17,6 +17,7 @@ export function DayScreen(): ReactNode {
       back="A stamped day"
       items={journal.attempts.range(date).reverse()}
       Row={AttemptRow}
+      rowsInView={5}
       empty={
         <EmptyState
           icon="award"

@@ -26,6 +26,7 @@ export function WeekScreen(): ReactNode {
       back="Progress"
       items={[...week.attempts].reverse()}
       Row={AttemptRow}
+      rowsInView={3}
       empty={
         <EmptyState
           icon="moon"

@@ -21,6 +21,7 @@ export function QuestAttemptsScreen(): ReactNode {
       back={quest.title}
       items={items}
       Row={AttemptRow}
+      rowsInView={5}
       onEndReached={() => setLimit(items.length + BATCH)}
       empty={
         <EmptyState

@@ -2,7 +2,7 @@ import { type ReactNode, useState } from 'react';
 import { useWatch } from 'react-hook-form';
 
 import { DraftNotice, FormText, useDraftForm } from '@/components/form';
-import { Screen } from '@/components/screen';
+import { FormScreen } from '@/components/screen';
 import { Button, Text, Title } from '@/components/ui';
 import { type QuestForm, questForm } from '@/domain/journal/forms';
 import { type Quest } from '@/domain/journal/model';
@@ -47,7 +47,7 @@ export function QuestEditor({
     );
 
   return (
-    <Screen
+    <FormScreen
       back="Your quests"
       footer={<Button label="Save quest" onPress={save} />}
     >
@@ -67,6 +67,6 @@ export function QuestEditor({
         onChange={(change) => draft.form.setValues(change)}
       />
       {children}
-    </Screen>
+    </FormScreen>
   );
 }

@@ -3,7 +3,7 @@ import { type ReactNode } from 'react';
 import { Controller } from 'react-hook-form';
 
 import { DraftNotice, FormText, useDraftForm } from '@/components/form';
-import { goBack, Screen } from '@/components/screen';
+import { FormScreen, goBack } from '@/components/screen';
 import { Button, Text, Title } from '@/components/ui';
 import { rehearsalForm, savedRehearsalForm } from '@/domain/journal/forms';
 import { type Quest } from '@/domain/journal/model';
@@ -29,7 +29,7 @@ function Rehearse({ quest }: { quest: Quest }): ReactNode {
     draft.submit((form) => rehearse(quest.id, form), goBack);
 
   return (
-    <Screen
+    <FormScreen
       back={quest.title}
       footer={<Button label="Save rehearsal" onPress={save} />}
     >
@@ -54,7 +54,7 @@ function Rehearse({ quest }: { quest: Quest }): ReactNode {
           <Checklist ticked={field.value} onChange={field.onChange} />
         )}
       />
-    </Screen>
+    </FormScreen>
   );
 }
 
