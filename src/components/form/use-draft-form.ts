@@ -58,16 +58,13 @@ export function useDraftForm<
       formState: { values: true },
       callback({ values }) {
         if (isStored.current) return;
-        if (
-          drafts.write(key, changedFields<Kind>(values, initial)) ||
-          hasWarned
-        ) {
-          return;
-        }
-        hasWarned = true;
-        actions.showError(
-          "Your phone is out of space, so this draft isn't being kept. It stays while this screen is open."
-        );
+        drafts.write(key, changedFields<Kind>(values, initial), (error) => {
+          if (hasWarned) return;
+          hasWarned = true;
+          actions.showError(
+            `This draft isn't being kept, and stays only while this screen is open. ${describeFailure(error)}`
+          );
+        });
       },
     });
   }, [actions, drafts, initial, key, subscribe]);
