@@ -6,7 +6,12 @@ import { type Permission } from '@/services/notifier/notifier';
 
 import { type JournalStatus } from './storage/journal-storage';
 
-export type Toast = { text: string; isError: boolean };
+export type Toast = {
+  text: string;
+  isError: boolean;
+  /** Neither time nor a save takes it away. */
+  staysUntilDismissed?: boolean;
+};
 
 export type AppState = JournalState & {
   status: JournalStatus;

@@ -44,6 +44,7 @@ export type Core = {
 const OPENED_OLDER: Toast = {
   text: "Your latest changes couldn't be read, so your journal has opened at an earlier save. Check your Log for anything missing.",
   isError: true,
+  staysUntilDismissed: true,
 };
 
 export function createCore(services: Services): Core {
@@ -92,7 +93,12 @@ export function createCore(services: Services): Core {
         `That couldn't be saved, so nothing has changed. ${describeFailure(error)}`
       );
     }
-    state.setState({ journal, today, status: 'open', toast: null });
+    state.setState(({ toast }) => ({
+      journal,
+      today,
+      status: 'open',
+      toast: toast?.staysUntilDismissed ? toast : null,
+    }));
     return true;
   }
 

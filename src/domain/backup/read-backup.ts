@@ -9,6 +9,7 @@ import { type Rows, type Settings, type TableName } from '../journal/model';
 import { settingsSchema } from '../journal/schema';
 import { type Table } from '../journal/table';
 import { BACKUP_ROWS, BACKUP_TABLES } from './backup-tables';
+import { type MissingRows } from './missing-rows';
 import { readJson } from './read-json';
 import { nameRow, Refusal, refuseValue } from './refusal';
 
@@ -29,7 +30,7 @@ export type Backup = {
   settings: Settings;
   tables: Tables;
   /** In a file rescued from a damaged journal: the rows known to be lost. */
-  missing?: Partial<Record<TableName, number>>;
+  missing?: MissingRows;
 };
 
 export type BackupReading =

@@ -6,7 +6,7 @@ export function expireToasts({ actions, state }: AppStore): () => void {
   const stop = state.subscribe(({ toast }, before) => {
     if (toast === before.toast) return;
     clearTimeout(timer);
-    if (toast)
+    if (toast && !toast.staysUntilDismissed)
       timer = setTimeout(actions.dismissToast, toast.isError ? 12_000 : 4_000);
   });
   return () => {

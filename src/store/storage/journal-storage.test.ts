@@ -244,6 +244,7 @@ describe('with the second copy behind', () => {
     mmkvOf(app, 'journal-a').loseChecksum();
     app.restart();
     expect(app.journal.attempts.size).toBe(130);
+    app.log();
     expect(app.state.toast.text).toMatch(EARLIER);
 
     app.actions.flush();

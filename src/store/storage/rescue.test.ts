@@ -112,3 +112,16 @@ it('can run every migration over a journal of today, as it does when no root is 
   const raw = contents({ ...journal, hiddenQuests });
   expect(migrate(raw, 1)).toEqual(raw);
 });
+
+it('exports both wordings of a row when its page is damaged in both copies', async () => {
+  const app = flushedApp(['I was brave', 'Two']);
+  flipBitAt(app, 'journal-a', 'Two');
+  flipBitAt(app, 'journal-b', 'brave');
+  app.restart();
+  expect((await app.exported()).match(/I was .rave|[TU]wo/g).sort()).toEqual([
+    'I was brave',
+    'I was crave',
+    'Two',
+    'Uwo',
+  ]);
+});

@@ -12,13 +12,15 @@ import { type CopyIndex, lastNumberOf } from './copy';
 
 export type Rescue = {
   journal: Journal;
-  /** The text of each row that is too damaged to use. */
+  /** The text of each row that is too damaged to use, or that the two copies word differently. */
   unreadable: string[];
   missing: MissingRows;
 };
 
+type FoundPage = { number: number; text: string; isRight: boolean };
+
 /** A table's pages from both copies, oldest first, so that a row's latest state comes last. */
-function pageTexts(newestFirst: CopyIndex[], table: string): string[] {
+function pagesOf(newestFirst: CopyIndex[], table: string): FoundPage[] {
   const found = newestFirst.flatMap(({ copy, pages }) =>
     pages
       .filter((page) => page.table === table)
@@ -39,8 +41,7 @@ function pageTexts(newestFirst: CopyIndex[], table: string): string[] {
   return found
     .filter(({ number, isRight }) => isRight || !right.has(number))
     .filter(({ number }) => listed.has(number) || number > outdatedUpTo)
-    .sort((a, b) => a.number - b.number)
-    .map(({ text }) => text);
+    .sort((a, b) => a.number - b.number);
 }
 
 /** Rows are flat, and a quote inside text is escaped, so this mark is only ever between rows. */
@@ -50,12 +51,25 @@ const rowTexts = (page: string): string[] =>
     .split(/,(?=\{"\w+":)/)
     .filter(Boolean);
 
+/** Where a page is damaged in both copies, either wording of a row may be the right one, and only the later is used. */
+const displacedRows = (pages: FoundPage[]): string[] =>
+  pages.flatMap(({ number, text }, i) => {
+    const twin = pages[i + 1];
+    return twin?.number === number && twin.text !== text
+      ? rowTexts(text).filter((row) => !twin.text.includes(row))
+      : [];
+  });
+
 /** Every row that can still be read in either copy, in today's format, and what cannot. */
 export function rescue(newestFirst: CopyIndex[]): Rescue {
-  const rows = BACKUP_TABLES.map((name) => [
+  const found = BACKUP_TABLES.map((name) => ({
     name,
-    pageTexts(newestFirst, name)
-      .flatMap(rowTexts)
+    pages: pagesOf(newestFirst, name),
+  }));
+  const rows = found.map(({ name, pages }) => [
+    name,
+    pages
+      .flatMap(({ text }) => rowTexts(text))
       .map((text) => parseJson(text) ?? text),
   ]);
   const versions = newestFirst.map(({ root }) => root?.schemaVersion ?? 1);
@@ -67,7 +81,9 @@ export function rescue(newestFirst: CopyIndex[]): Rescue {
     Math.min(SCHEMA_VERSION, ...versions)
   );
 
-  const unreadable = new Set<string>();
+  const unreadable = new Set(
+    found.flatMap(({ pages }) => displacedRows(pages))
+  );
   const tables = buildTables((name, empty) => {
     const schema = BACKUP_ROWS[name];
     if (!schema) return empty;
