@@ -13,12 +13,12 @@ test('the evidence sentence and means follow the filters, and an edit', async ({
   });
   await app.tab('Log');
   await app.sees(
-    "You've tested 2 fears. 1 partly came true and 1 fully did.",
+    "You've tested 2 predictions. 1 partly came true and 1 fully did.",
     'feared 6.5 and felt 2.5'
   );
   await app.select('Outcome', 'No');
   await app.sees(
-    "You've tested 1 fear. It came true, and you got through it.",
+    "You've tested 1 prediction. It came true, and you got through it.",
     'feared 8.0 and felt 3.0'
   );
 
@@ -31,7 +31,7 @@ test('the evidence sentence and means follow the filters, and an edit', async ({
   await app.tap('Back');
   await app.sees('No attempts match');
   await app.tap('Clear filters');
-  await app.sees("You've tested 1 fear. It partly came true.");
+  await app.sees("You've tested 1 prediction. It partly came true.");
 });
 
 test('a journal entry is written, read, edited and deleted', async ({
@@ -90,7 +90,7 @@ test('rows show the words, and the sentence and means follow a search', async ({
   await app.type('Search your log', 'CAFE table');
   await expect(rows).toHaveText([TABLE.title]);
   await app.sees(
-    "You've tested 1 fear. It didn't come true.",
+    "You've tested 1 prediction. It didn't come true.",
     'feared 6.0 and felt 3.0',
     '1 attempt found'
   );
@@ -196,8 +196,8 @@ test('the calendar and the Weekly Look Back page through time', async ({
   await app.tap('Previous week');
   for (const figure of [
     'Attempts: 2',
-    'Yeses: 1',
-    'Noes: 1',
+    'Yes: 1',
+    'No: 1',
     'Average fear-gap: 2.5',
   ]) {
     await expect(app.role('group', figure)).toBeVisible();

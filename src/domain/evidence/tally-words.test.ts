@@ -7,21 +7,21 @@ const described = (attempts) =>
   describeTally(evidenceTally(journalOf(attempts), ALL_EVIDENCE));
 
 it.each([
-  [[11, 5, 3], "19 fears. 11 didn't come true, 5 partly did and 3 did."],
+  [[11, 5, 3], "19 predictions. 11 didn't come true, 5 partly did and 3 did."],
   [
     [1_200, 1, 0],
-    "1,201 fears. 1,200 didn't come true, 1 partly did and none fully did.",
+    "1,201 predictions. 1,200 didn't come true, 1 partly did and none fully did.",
   ],
-  [[1, 0, 4], "5 fears. 1 didn't come true and 4 did."],
-  [[0, 1, 4], '5 fears. 1 partly came true and 4 fully did.'],
-  [[1, 0, 0], "1 fear. It didn't come true."],
-  [[2, 0, 0], '2 fears. Neither came true.'],
-  [[3, 0, 0], '3 fears. None came true.'],
-  [[0, 1, 0], '1 fear. It partly came true.'],
-  [[0, 3, 0], '3 fears. They all partly came true.'],
-  [[0, 0, 1], '1 fear. It came true, and you got through it.'],
-  [[0, 0, 2], '2 fears. Both came true, and you got through them.'],
-  [[0, 0, 3], '3 fears. They all came true, and you got through them.'],
+  [[1, 0, 4], "5 predictions. 1 didn't come true and 4 did."],
+  [[0, 1, 4], '5 predictions. 1 partly came true and 4 fully did.'],
+  [[1, 0, 0], "1 prediction. It didn't come true."],
+  [[2, 0, 0], '2 predictions. Neither came true.'],
+  [[3, 0, 0], '3 predictions. None came true.'],
+  [[0, 1, 0], '1 prediction. It partly came true.'],
+  [[0, 3, 0], '3 predictions. They all partly came true.'],
+  [[0, 0, 1], '1 prediction. It came true, and you got through it.'],
+  [[0, 0, 2], '2 predictions. Both came true, and you got through them.'],
+  [[0, 0, 3], '3 predictions. They all came true, and you got through them.'],
 ])('%j untrue, partly and true: %s', ([no, partly, yes], sentence) => {
   const attempts = Object.entries({ no, partly, yes }).flatMap(
     ([fearCameTrue, count]) => Array(count).fill({ fearCameTrue })

@@ -29,7 +29,7 @@ export function describeTally(tally: Tally): Finding {
   const averages = means ? describeMeans(means) : undefined;
   if (tally.answered > 0) {
     return {
-      headline: `You've tested ${plural(tally.answered, 'fear')}. ${describeVerdicts(tally)}`,
+      headline: `You've tested ${plural(tally.answered, 'prediction')}. ${describeVerdicts(tally)}`,
       detail: averages,
     };
   }

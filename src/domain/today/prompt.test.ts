@@ -75,3 +75,11 @@ it('offers the next difficulty after three easy attempts at this one, counted an
   app.actions.changeSettings({ difficulty: 3 });
   expect(kind(app)).toBeUndefined();
 });
+
+it('offers no higher difficulty when one of the three looks hard a day later', () => {
+  const app = testApp();
+  const [{ id }] = [app.log(), app.log(), app.log()];
+  expect(kind(app)).toBe('harder');
+  app.actions.checkIn(id, { rating: 7, text: '' });
+  expect(kind(app)).toBeUndefined();
+});

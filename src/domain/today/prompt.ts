@@ -78,7 +78,8 @@ function harder({ journal }: JournalState): Prompt | undefined {
   const easy = journal.attempts
     .latest((attempt) => attempt.difficulty >= chosen, EASY_RUN)
     .filter(
-      ({ actualDiscomfort, createdAt }) =>
+      ({ id, actualDiscomfort, createdAt }) =>
+        (journal.checkIns.get(id)?.rating ?? 0) < HARD_RATING &&
         actualDiscomfort !== null &&
         actualDiscomfort <= LIGHT_RATING &&
         createdAt > (difficultySince ?? '')

@@ -12,6 +12,7 @@ import {
 } from '@/components/ui';
 import { nextSteps } from '@/domain/attempts/next-steps';
 import { nameDay } from '@/domain/calendar/dates';
+import { isRated } from '@/domain/evidence/evidence';
 import { lookingBackLine } from '@/domain/evidence/looking-back';
 import { lastWords } from '@/domain/evidence/quest-history';
 import { type Attempt, type CheckIn } from '@/domain/journal/model';
@@ -41,7 +42,10 @@ export function Conclusion({
     availableQuest(state, attempt.questId) &&
     lastWords(state.journal, attempt.questId);
   const willBeQuoted =
-    checkIn.text !== '' && words?.attempt === attempt && !words.areHard;
+    checkIn.text !== '' &&
+    isRated(attempt) &&
+    words?.attempt === attempt &&
+    !words.areHard;
   return (
     <Screen back="Check-in" footer={footer}>
       <Title>{line}</Title>
@@ -61,7 +65,10 @@ export function Conclusion({
           <Caption>{"You'll see this before you next try it."}</Caption>
         )}
       </Card>
-      <NextSteps steps={nextSteps(state, attempt, checkIn.rating)} />
+      <NextSteps
+        outcome={attempt.outcome}
+        steps={nextSteps(state, attempt, checkIn.rating)}
+      />
     </Screen>
   );
 }

@@ -12,6 +12,7 @@ import {
   Text,
 } from '@/components/ui';
 import { type NextStep } from '@/domain/attempts/next-steps';
+import { type Outcome } from '@/domain/journal/model';
 
 const LOOKS: Record<NextStep['kind'], { label: string; icon: IconName }> = {
   smaller: { label: 'A smaller step, another day', icon: 'minimize-2' },
@@ -19,7 +20,9 @@ const LOOKS: Record<NextStep['kind'], { label: string; icon: IconName }> = {
   up: { label: 'One step up', icon: 'trending-up' },
 };
 
-export function NextSteps({ steps }: { steps: NextStep[] }): ReactNode {
+type Props = { steps: NextStep[]; outcome: Outcome };
+
+export function NextSteps({ steps, outcome }: Props): ReactNode {
   if (steps.length === 0)
     return (
       <Text tone="muted">
@@ -29,6 +32,12 @@ export function NextSteps({ steps }: { steps: NextStep[] }): ReactNode {
   return (
     <View role="group" aria-label="What next?" className="gap-2.5">
       <Heading>What next?</Heading>
+      {(outcome === 'no' || outcome === 'mixed') &&
+        steps[0]?.kind === 'smaller' && (
+          <Text tone="muted">
+            Their answer stands. This is for someone or something else.
+          </Text>
+        )}
       {steps.map(({ kind, quest }) => (
         <LinkCard
           key={kind}

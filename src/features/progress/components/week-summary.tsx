@@ -34,11 +34,14 @@ function Figures({ week }: { week: Week }): ReactNode {
   return (
     <Card className="gap-2 px-2">
       <View className="flex-row flex-wrap gap-2">
-        <Figure label="Attempts" value={attempts.length} />
+        <Figure
+          label={attempts.length === 1 ? 'Attempt' : 'Attempts'}
+          value={attempts.length}
+        />
         {yeses + noes > 0 && (
           <>
-            <Figure label="Yeses" value={yeses} />
-            <Figure label="Noes" value={noes} />
+            <Figure label={yeses === 1 ? 'Yes' : 'Yeses'} value={yeses} />
+            <Figure label={noes === 1 ? 'No' : 'Noes'} value={noes} />
           </>
         )}
         {means && (

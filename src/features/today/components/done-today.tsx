@@ -39,7 +39,7 @@ export function DoneToday({
           onPress={() => router.navigate(pathTo('logged', latest.id))}
         >
           <Spread className="items-start">
-            <Text variant="strong" className="grow basis-1/2">
+            <Text variant="strong" className="max-w-full grow basis-1/2">
               {latest.questTitle}
             </Text>
             <Pill label={OUTCOME_LABELS[latest.outcome]} />
