@@ -114,3 +114,31 @@ test('an open prediction is read in full and corrected', async ({ app }) => {
     { fearText: 'A sigh', fearLevel: 6 },
   ]);
 });
+
+test('going in does not clear an outcome without asking, and a half-written attempt outlives its quest', async ({
+  app,
+}) => {
+  await app.createQuest('Ask Sam');
+  await app.tap(/Ask Sam/);
+  await app.tap('Log attempt');
+  await app.fillFear();
+  await app.tap('I already did it');
+  await app.fillOutcome();
+  await app.tap('Edit the fear');
+  await app.tap("I'm going in");
+  await app.sees('Go in afresh?');
+  for (const button of [
+    'Cancel',
+    'Back',
+    'Edit quest',
+    'Delete quest',
+    'Delete',
+  ])
+    await app.tap(button);
+
+  await app.passDays(2);
+  await app.tab('Today');
+  await app.tap('Ask Sam Thu 21 Jan · Finish and save');
+  await app.tap('Save');
+  expect(await dates(app)).toEqual([['2027-01-21'], ['2027-01-21']]);
+});

@@ -1,6 +1,6 @@
 import { type LocalDate } from '@/domain/calendar/dates';
-import { type JournalState } from '@/domain/journal/journal';
-import { availableQuest } from '@/domain/quests/catalog';
+import { type Journal } from '@/domain/journal/journal';
+import { findQuest } from '@/domain/quests/catalog';
 import { OWN_ASK_LABEL } from '@/domain/words/labels';
 
 import { type Drafts } from './drafts';
@@ -20,7 +20,7 @@ const PREFIX = 'attempt/';
 /** The attempt forms that were left with an outcome chosen. */
 export function unfinishedAttempts(
   drafts: Drafts,
-  state: JournalState
+  journal: Journal
 ): UnfinishedAttempt[] {
   const questIds = drafts
     .keys()
@@ -34,7 +34,7 @@ export function unfinishedAttempts(
     const title =
       questId === null
         ? draft?.ask?.title.trim() || OWN_ASK_LABEL
-        : availableQuest(state, questId)?.title;
+        : findQuest(journal, questId)?.title;
     return draft?.outcome && title
       ? { questId, title, date: draft.date ?? null }
       : [];

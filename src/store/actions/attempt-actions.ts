@@ -4,8 +4,13 @@ import {
   editAttempt,
   logAttempt,
 } from '@/domain/attempts/attempts';
-import { type Double, keepBoth, mergeDouble } from '@/domain/attempts/doubles';
+import {
+  type Double,
+  keepSeparate,
+  mergeDouble,
+} from '@/domain/attempts/doubles';
 import { findAttempt } from '@/domain/evidence/evidence';
+import { field } from '@/domain/journal/fields';
 import { type Ask, type AttemptForm } from '@/domain/journal/forms';
 import { type Journal, type Moment } from '@/domain/journal/journal';
 import { type Attempt, type QuestFacts } from '@/domain/journal/model';
@@ -15,19 +20,17 @@ import { rewardFor } from '@/domain/rewards/reward';
 
 import { type Core } from '../core';
 
-/** What the person has said of a watch or shortcut tap that the form may repeat. */
-export type TapAnswer = { tap: Attempt; isSame: boolean };
-
 export type AttemptActions = {
+  /** `sameAs` is a watch or shortcut tap that the form takes the place of. */
   logAttempt(
     about: QuestFacts | Ask,
     form: AttemptForm,
-    answer?: TapAnswer
+    sameAs?: Attempt
   ): boolean;
   editAttempt(attempt: Attempt, form: AttemptForm): boolean;
   deleteAttempt(attempt: Attempt): boolean;
   mergeDouble(double: Double): boolean;
-  keepBoth(double: Double): boolean;
+  keepSeparate(...attempts: Attempt[]): boolean;
 };
 
 function withQuest(
@@ -46,19 +49,35 @@ export function attemptActions(core: Core): AttemptActions {
   const removeDrafts = ({ id }: Attempt): void =>
     drafts.remove(`attempt-edit/${id}`, `check-in/${id}`);
 
+  /** The texts in a tap's form, but for one too long to be saved anywhere. */
+  function draftedFor({ id }: Attempt): string[] {
+    const { fearText, actualText, note } =
+      drafts.read(`attempt-edit/${id}`) ?? {};
+    return [fearText, actualText, note].flatMap(
+      (text) => field.text.safeParse(text).data ?? []
+    );
+  }
+
   return {
-    logAttempt(about, form, answer) {
+    logAttempt(about, form, sameAs) {
       const id = services.newId();
       const before = state.getState().journal;
       const saved = commit((journal, moment) => {
         const [ready, facts] = withQuest(journal, about, moment);
         const logged = logAttempt(ready, { id, facts, form }, moment);
-        if (!answer) return logged;
-        const double = { tap: answer.tap, other: findAttempt(logged, id)! };
-        return (answer.isSame ? mergeDouble : keepBoth)(logged, double);
+        if (!sameAs) return logged;
+        return mergeDouble(
+          logged,
+          {
+            tap: sameAs,
+            other: findAttempt(logged, id)!,
+            drafted: draftedFor(sameAs),
+          },
+          moment
+        );
       });
       if (!saved) return false;
-      if (answer?.isSame) removeDrafts(answer.tap);
+      if (sameAs) removeDrafts(sameAs);
       state.setState(({ journal, justLoggedIds }) => ({
         reward: rewardFor(findAttempt(journal, id)!, before, journal),
         justLoggedIds: [...justLoggedIds, id],
@@ -83,19 +102,23 @@ export function attemptActions(core: Core): AttemptActions {
     },
 
     mergeDouble(double) {
-      if (!commit((journal) => mergeDouble(journal, double))) return false;
       const { tap, other } = double;
-      if (other.needsCompletion) {
-        const key = `attempt-edit/${other.id}` as const;
-        drafts.write(key, {
-          ...drafts.read(`attempt-edit/${tap.id}`),
-          ...drafts.read(key),
-        });
-      }
+      const key = `attempt-edit/${other.id}` as const;
+      const takesDraft = other.needsCompletion && !drafts.read(key);
+      const drafted = takesDraft ? [] : draftedFor(tap);
+      if (
+        !commit((journal, moment) =>
+          mergeDouble(journal, { ...double, drafted }, moment)
+        )
+      )
+        return false;
+      if (takesDraft)
+        drafts.write(key, drafts.read(`attempt-edit/${tap.id}`) ?? {});
       removeDrafts(tap);
       return true;
     },
 
-    keepBoth: (double) => commit((journal) => keepBoth(journal, double)),
+    keepSeparate: (...attempts) =>
+      commit((journal) => keepSeparate(journal, attempts)),
   };
 }

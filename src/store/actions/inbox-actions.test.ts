@@ -160,26 +160,62 @@ it('brings a fear typed without going in to the form that completes the tap, onc
   );
 });
 
-it("leaves another day's half-written attempt where it is", async () => {
+it.each([
+  { outcome: 'no', date: '2027-01-18' },
+  { outcome: 'didnt_happen', date: '2027-01-21' },
+])(
+  'leaves the half-written attempt %j where it is, with its fear',
+  async (draft) => {
+    const app = testApp();
+    const key = `attempt/${QUEST.boldness2}`;
+    app.goIn(QUEST.boldness2, 'A sigh');
+    app.drafts.write(key, draft);
+    await deliver(app, file());
+    expect([app.drafts.keys(), app.drafts.read(key)]).toEqual([
+      [key],
+      { ...draft, fearText: 'A sigh', fearLevel: 7 },
+    ]);
+  }
+);
+
+it("hands over an open form's draft only as it closes, with all that was typed", async () => {
   const app = testApp();
   const key = `attempt/${QUEST.boldness2}`;
-  app.drafts.write(key, {
-    fearText: 'Monday',
-    outcome: 'no',
-    date: '2027-01-18',
-  });
-  await deliver(app, file());
+  const close = app.actions.holdDraft(QUEST.boldness2);
+  app.drafts.write(key, { actualText: 'My' });
+  const { id } = await deliver(app, file());
   expect(app.drafts.keys()).toEqual([key]);
+
+  app.drafts.write(key, { actualText: 'My story' });
+  close();
+  expect([app.drafts.read(key), app.drafts.read(`attempt-edit/${id}`)]).toEqual(
+    [undefined, { actualText: 'My story' }]
+  );
 });
 
-it('counts a late tap made after Delete all data on a clock that ran ahead', async () => {
-  const app = testApp({ at: '2027-01-22T11:00Z' });
-  app.actions.deleteAllData();
+it('keeps predictions and taps in order when a clock that ran ahead is corrected', () => {
+  const app = testApp({ at: '2037-01-21T11:00Z' });
+  app.goIn(QUEST.boldness2, 'One');
+  app.actions.quickLog({ id: 'tap', questId: QUEST.boldness2, outcome: 'no' });
+  app.goIn(QUEST.boldness2, 'Two');
   app.visit('2027-01-21T12:00Z');
-  app.actions.changeSettings({ onboarded: true });
-  app.visit('2027-01-22T13:00Z');
-  expect(await deliver(app, file())).toMatchObject({ date: '2027-01-21' });
+  expect(openPredictions(app.journal)).toMatchObject([{ fearText: 'Two' }]);
+  expect(
+    predictionBehind(app.journal, app.journal.attempts.last).fearText
+  ).toBe('One');
 });
+
+it.each(['12:00', '13:00'])(
+  'counts a tap at 12:30 after Delete all data on a clock that ran ahead, with the app next opened at %s',
+  async (time) => {
+    const app = testApp({ at: '2027-01-22T11:00Z' });
+    app.actions.deleteAllData();
+    app.visit(`2027-01-21T${time}Z`);
+    app.actions.changeSettings({ onboarded: true });
+    app.visit('2027-01-22T13:00Z');
+    expect(await deliver(app, file())).toMatchObject({ date: '2027-01-21' });
+  }
+);
 
 it('answers a prediction made while the clock ran ahead', async () => {
   const app = testApp({ at: '2037-01-21T11:00Z' });

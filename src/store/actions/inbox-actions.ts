@@ -3,14 +3,16 @@ import {
   readInboxRecord,
   receiveRecord,
 } from '@/domain/attempts/inbox';
-import { openPrediction } from '@/domain/attempts/predictions';
 import { type InboxFile } from '@/services/glance/glance';
 
 import { type Core } from '../core';
 import { oneAtATime } from '../one-at-a-time';
+import { handDraftToTap } from '../tap-drafts';
 
 export type InboxActions = {
   drainInbox(): Promise<void>;
+  /** An open form keeps its draft when a tap arrives. Returns what to call as it closes. */
+  holdDraft(questId: string): () => void;
   /** Logs an outcome alone, once the person has confirmed a shortcut's link. */
   quickLog(tap: Pick<InboxRecord, 'id' | 'questId' | 'outcome'>): boolean;
 };
@@ -19,22 +21,19 @@ export function inboxActions(core: Core): InboxActions {
   const { commit, drafts, state } = core;
   const { glance } = core.services;
 
-  /** What was typed for the quest goes to the form that completes its tap, unless it is about another attempt. */
-  function moveDraft({ id, questId, date: tappedOn }: InboxRecord): void {
-    const key = `attempt/${questId}` as const;
-    const { outcome, date, answeredOn, ...typed } = drafts.read(key) ?? {};
-    const isForAnotherDay =
-      outcome && (date ?? answeredOn ?? tappedOn) !== tappedOn;
-    if (isForAnotherDay || openPrediction(state.getState().journal, questId))
-      return;
-    if (drafts.write(`attempt-edit/${id}`, typed)) drafts.remove(key);
-  }
+  /** For each quest whose form is open, the taps that have come since. */
+  const openForms = new Map<string, string[]>();
+  const handOver = (tapId: string): void =>
+    handDraftToTap(drafts, state.getState().journal, tapId);
 
   function receive(record: InboxRecord): boolean {
     const { attempts } = state.getState().journal;
     if (!commit((journal, { at }) => receiveRecord(journal, record, at)))
       return false;
-    if (state.getState().journal.attempts !== attempts) moveDraft(record);
+    if (state.getState().journal.attempts === attempts) return true;
+    const waiting = openForms.get(record.questId);
+    if (waiting) waiting.push(record.id);
+    else handOver(record.id);
     return true;
   }
 
@@ -55,6 +54,15 @@ export function inboxActions(core: Core): InboxActions {
       if (status !== 'open' || !journal.settings.onboarded) return;
       await Promise.allSettled((await glance.readInbox()).map(take));
     }),
+
+    holdDraft(questId) {
+      const tapIds: string[] = [];
+      openForms.set(questId, tapIds);
+      return () => {
+        openForms.delete(questId);
+        tapIds.forEach(handOver);
+      };
+    },
 
     quickLog(tap) {
       const { at, today } = core.moment();

@@ -56,8 +56,11 @@ export function questActions(core: Core): QuestActions {
       }
       const { id } = quest;
       drafts.remove(`quest/${id}`, `quest-copy/${id}`, `rehearsal/${id}`);
-      // An open prediction can still be finished, and keeps what was typed for it.
-      if (!openPrediction(state.getState().journal, id)) {
+      // A prediction or half-written attempt can still be finished, and keeps what was typed for it.
+      if (
+        !openPrediction(state.getState().journal, id) &&
+        !drafts.read(`attempt/${id}`)?.outcome
+      ) {
         drafts.remove(`attempt/${id}`);
       }
       return true;

@@ -37,17 +37,17 @@ export function AfterHalf({
   const questId = useQuestId(form, facts?.questId);
   const tap = useAppState((state) =>
     recentlyIncomplete(state).find(
-      (each) => each.questId === questId && !each.isSeparate
+      (each) =>
+        each.questId === questId &&
+        !each.isSeparate &&
+        each.createdAt >= (prediction?.createdAt ?? '')
     )
   );
-  const [answered, setAnswered] = useState<{ id: string; isSame: boolean }>();
-  const answer =
-    tap && answered?.id === tap.id
-      ? { tap, isSame: answered.isSame }
-      : undefined;
+  const [sameId, setSameId] = useState<string>();
+  const sameAs = tap?.id === sameId ? tap : undefined;
   const save = (): void =>
     draft.submit(
-      (values) => logAttempt(facts ?? values.ask!, values, answer),
+      (values) => logAttempt(facts ?? values.ask!, values, sameAs),
       () => router.replace('/celebration')
     );
 
@@ -69,7 +69,12 @@ export function AfterHalf({
         )
       }
       footer={
-        <NewAttemptBar form={form} prediction={prediction} onSave={save} />
+        <NewAttemptBar
+          form={form}
+          prediction={prediction}
+          sameAs={sameAs}
+          onSave={save}
+        />
       }
     >
       <Title>How did it go?</Title>
@@ -88,11 +93,10 @@ export function AfterHalf({
       {tap && (
         <TapQuestion
           tap={tap}
-          isSame={answer?.isSame ?? null}
-          onAnswer={(isSame) => {
-            setAnswered({ id: tap.id, isSame });
-            if (isSame) form.setValue('date', tap.date);
-            else if (answer?.isSame) form.setValue('date', null);
+          isSame={sameAs !== undefined}
+          onSame={() => {
+            setSameId(tap.id);
+            form.setValue('date', tap.date);
           }}
         />
       )}

@@ -1,8 +1,9 @@
 import { type ReactNode } from 'react';
+import { useWatch } from 'react-hook-form';
 
 import { DraftNotice } from '@/components/form';
 import { FormScreen, goToToday } from '@/components/screen';
-import { Button, Title } from '@/components/ui';
+import { Button, ConfirmButton, Title } from '@/components/ui';
 import { type Quest } from '@/domain/journal/model';
 import { OWN_ASK_LABEL } from '@/domain/words/labels';
 import { RetryNotice, ScriptCard } from '@/features/quests';
@@ -29,6 +30,8 @@ type Props = {
 export function BeforeHalf({ quest, draft, onAlreadyDone }: Props): ReactNode {
   const actions = useActions();
   const validFear = useValidFear(draft.form);
+  const hasOutcome =
+    useWatch({ control: draft.form.control, name: 'outcome' }) !== null;
   const part = { form: draft.form, questId: quest?.id };
 
   async function goIn(): Promise<void> {
@@ -41,9 +44,20 @@ export function BeforeHalf({ quest, draft, onAlreadyDone }: Props): ReactNode {
       back={quest?.title ?? 'Today'}
       footer={
         <>
-          <Button label="I'm going in" onPress={goIn} />
+          {hasOutcome ? (
+            <ConfirmButton
+              variant="outline"
+              label="I'm going in"
+              question="Go in afresh?"
+              consequence="You've already said how this went. That outcome, its ratings and its day will be cleared. Your words stay."
+              confirmLabel="Clear it and go in"
+              onConfirm={goIn}
+            />
+          ) : (
+            <Button label="I'm going in" onPress={goIn} />
+          )}
           <Button
-            variant="outline"
+            variant={hasOutcome ? 'primary' : 'outline'}
             label="I already did it"
             onPress={async () => (await validFear()) && onAlreadyDone()}
           />

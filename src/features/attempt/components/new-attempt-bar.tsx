@@ -1,10 +1,14 @@
 import { type ReactNode, useLayoutEffect, useRef } from 'react';
 import { useWatch } from 'react-hook-form';
 
-import { daysOnOffer, settleDay } from '@/domain/attempts/attempt-days';
+import {
+  daysOnOffer,
+  daysToMoveTo,
+  settleDay,
+} from '@/domain/attempts/attempt-days';
 import { localDate } from '@/domain/calendar/dates';
-import { type Prediction } from '@/domain/journal/model';
-import { useServices, useToday } from '@/store/hooks';
+import { type Attempt, type Prediction } from '@/domain/journal/model';
+import { useJournalState, useServices, useWallClock } from '@/store/hooks';
 
 import { type AttemptFormApi } from '../attempt-form';
 import { SaveBar } from './save-bar';
@@ -12,13 +16,21 @@ import { SaveBar } from './save-bar';
 type Props = {
   form: AttemptFormApi;
   prediction?: Prediction;
+  /** The tap that the form takes the place of. */
+  sameAs?: Attempt;
   onSave: () => void;
 };
 
 /** Settles the form's day when its outcome is first chosen. */
-export function NewAttemptBar({ form, prediction, onSave }: Props): ReactNode {
+export function NewAttemptBar({
+  form,
+  prediction,
+  sameAs,
+  onSave,
+}: Props): ReactNode {
   const { clock } = useServices();
-  const today = useToday();
+  const { journal, today } = useJournalState();
+  const wallClock = useWallClock();
   const [outcome, date, answeredOn] = useWatch({
     control: form.control,
     name: ['outcome', 'date', 'answeredOn'],
@@ -36,7 +48,11 @@ export function NewAttemptBar({ form, prediction, onSave }: Props): ReactNode {
 
   return (
     <SaveBar
-      days={daysOnOffer(today, { date, answeredOn }, prediction)}
+      days={
+        sameAs
+          ? daysToMoveTo({ journal, today, wallClock }, sameAs)
+          : daysOnOffer(today, { date, answeredOn }, prediction)
+      }
       day={outcome === null ? settleDay(today, date, prediction).date : date}
       onDay={(day) => form.setValue('date', day)}
       onSave={onSave}

@@ -1,8 +1,9 @@
 import { type ReactNode } from 'react';
 
-import { Card, Choices, Text, useAnnouncement } from '@/components/ui';
+import { Caption, Card, Choices, Text, useAnnouncement } from '@/components/ui';
 import { type Attempt } from '@/domain/journal/model';
 import { useDescribeLogging } from '@/features/evidence';
+import { useActions } from '@/store/hooks';
 
 const QUESTION = 'Is this the same attempt?';
 
@@ -13,12 +14,13 @@ const ANSWERS = [
 
 type Props = {
   tap: Attempt;
-  isSame: boolean | null;
-  onAnswer: (isSame: boolean) => void;
+  isSame: boolean;
+  onSame: () => void;
 };
 
 /** Offers to make the form and a watch or shortcut tap at its quest one attempt. */
-export function TapQuestion({ tap, isSame, onAnswer }: Props): ReactNode {
+export function TapQuestion({ tap, isSame, onSame }: Props): ReactNode {
+  const { keepSeparate } = useActions();
   const words = `You've already logged ${useDescribeLogging()(tap)}. ${QUESTION}`;
   useAnnouncement(words);
   return (
@@ -27,9 +29,15 @@ export function TapQuestion({ tap, isSame, onAnswer }: Props): ReactNode {
       <Choices
         label={QUESTION}
         options={ANSWERS}
-        value={isSame}
-        onChange={onAnswer}
+        value={isSame || null}
+        onChange={(same) => (same ? onSame() : keepSeparate(tap))}
       />
+      {isSame && (
+        <Caption>
+          It will count once. Anything else you wrote for it goes to your
+          journal.
+        </Caption>
+      )}
     </Card>
   );
 }

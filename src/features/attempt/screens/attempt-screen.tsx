@@ -1,13 +1,14 @@
 import { useLocalSearchParams } from 'expo-router';
-import { type ReactNode, useState } from 'react';
+import { type ReactNode, useEffect, useState } from 'react';
 
 import { useDraftForm } from '@/components/form';
 import { useLastSeen } from '@/components/screen';
 import { openPrediction } from '@/domain/attempts/predictions';
 import { attemptForm } from '@/domain/journal/forms';
 import { type Prediction } from '@/domain/journal/model';
+import { findQuest } from '@/domain/quests/catalog';
 import { QuestGate } from '@/features/quests';
-import { useAppState } from '@/store/hooks';
+import { useAppState, useAppStore } from '@/store/hooks';
 
 import { formFrom } from '../attempt-form';
 import { AfterHalf } from '../components/after-half';
@@ -48,8 +49,18 @@ function Attempt({ id }: { id: string }): ReactNode {
   );
   // As it was on arrival, so that going in or saving does not swap the form as it leaves.
   const [isResumed] = useState(prediction !== undefined);
+  const { actions, drafts, state } = useAppStore();
+  // A half-written attempt can be finished, as a prediction can, after its quest is deleted or locked.
+  const [halfWritten] = useState(
+    () =>
+      drafts.read(`attempt/${id}`)?.outcome &&
+      findQuest(state.getState().journal, id)
+  );
+  useEffect(() => actions.holdDraft(id), [actions, id]);
+
   if (isResumed && prediction)
     return <ResumedAttempt key={fearOf(prediction)} prediction={prediction} />;
+  if (halfWritten) return <FreshAttempt quest={halfWritten} />;
   return (
     <QuestGate id={id}>{(quest) => <FreshAttempt quest={quest} />}</QuestGate>
   );

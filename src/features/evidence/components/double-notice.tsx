@@ -10,7 +10,7 @@ import { useDescribeLogging } from '../use-describe-logging';
 type Props = { attempt: Attempt; onRemoved: () => void };
 
 export function DoubleNotice({ attempt: tap, onRemoved }: Props): ReactNode {
-  const { keepBoth, mergeDouble } = useActions();
+  const { keepSeparate, mergeDouble } = useActions();
   const other = doubleOf(useJournal(), tap, useWallClock());
   const describe = useDescribeLogging();
   if (!other) return null;
@@ -21,14 +21,14 @@ export function DoubleNotice({ attempt: tap, onRemoved }: Props): ReactNode {
         variant="outline"
         label="Same attempt: remove this one"
         question="Remove this one?"
-        consequence={`${describe(tap)} will go, with its XP${other.needsCompletion ? '' : ' and anything in its form'}. ${describe(other)} stays.`}
+        consequence={`${describe(tap)} will go, with its XP. ${describe(other)} stays, and so does anything you wrote.`}
         confirmLabel="Remove"
         onConfirm={() => mergeDouble({ tap, other }) && onRemoved()}
       />
       <Button
         variant="link"
         label="Keep both"
-        onPress={() => keepBoth({ tap, other })}
+        onPress={() => keepSeparate(tap, other)}
       />
     </Card>
   );

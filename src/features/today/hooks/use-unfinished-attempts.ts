@@ -1,7 +1,7 @@
 import { useFocusEffect } from 'expo-router';
 import { useCallback, useState } from 'react';
 
-import { useAppStore, useJournalState } from '@/store/hooks';
+import { useAppStore, useJournal } from '@/store/hooks';
 import {
   type UnfinishedAttempt,
   unfinishedAttempts,
@@ -10,15 +10,15 @@ import {
 /** Drafts are outside the store, so that typing redraws nothing. They are read when Today comes to the front. */
 export function useUnfinishedAttempts(): UnfinishedAttempt[] {
   const { drafts } = useAppStore();
-  const state = useJournalState();
+  const journal = useJournal();
   const [unfinished, setUnfinished] = useState<UnfinishedAttempt[]>([]);
   useFocusEffect(
     useCallback(() => {
-      const found = unfinishedAttempts(drafts, state);
+      const found = unfinishedAttempts(drafts, journal);
       setUnfinished((known) =>
         known.length + found.length > 0 ? found : known
       );
-    }, [drafts, state])
+    }, [drafts, journal])
   );
   return unfinished;
 }
