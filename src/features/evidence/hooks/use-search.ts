@@ -2,8 +2,8 @@ import { useLayoutEffect, useState } from 'react';
 
 import { type Search } from '@/domain/evidence/search';
 
-/** Half a frame, so that a key never waits for a long journal. */
-const SLICE_MS = 8;
+/** A quarter of a frame, so that a key never waits for a long journal. */
+const SLICE_MS = 4;
 /** Once this many rows show, more are not worth a redraw until the search ends. */
 const A_SCREENFUL = 10;
 
