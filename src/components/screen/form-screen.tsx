@@ -17,8 +17,8 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Frame, type FrameProps } from './frame';
 import { CONTENT_CLASSES, SCROLL_PROPS } from './screen';
 
-/** Scrolls a part of the form to the top, or only as far as shows its first `points`. */
-type Reveal = (part: View, points?: number) => void;
+/** Scrolls a part of the form to the top, or only as far as brings it up from below. */
+type Reveal = (part: View, to?: 'top' | 'foot') => void;
 
 const RevealContext = createContext<Reveal | null>(null);
 
@@ -29,6 +29,8 @@ export function useReveal(): Reveal {
 }
 
 const CARET_MARGIN = 24;
+/** How much of the screen a part brought up from below may take. */
+const FOOT_SHARE = 0.36;
 
 function AboveKeyboard({ children }: { children?: ReactNode }): ReactNode {
   const homeBar = useSafeAreaInsets().bottom;
@@ -49,13 +51,12 @@ export function FormScreen({
   const shown = useRef({ top: 0, height: 0 });
   const [footerHeight, setFooterHeight] = useState(0);
 
-  const reveal = useCallback<Reveal>((part, points) => {
+  const reveal = useCallback<Reveal>((part, to = 'top') => {
     if (!content.current) return;
-    part.measureLayout(content.current, (_, top) => {
-      const y =
-        points === undefined
-          ? top - 8
-          : Math.max(shown.current.top, top + points - shown.current.height);
+    part.measureLayout(content.current, (...[, top, , height]) => {
+      const view = shown.current;
+      const foot = top + Math.min(height + 8, view.height * FOOT_SHARE);
+      const y = to === 'top' ? top - 8 : Math.max(view.top, foot - view.height);
       scroller.current?.scrollTo({ y, animated: false });
     });
   }, []);

@@ -97,6 +97,7 @@ export function AfterHalf({
           onSame={() => {
             setSameId(tap.id);
             form.setValue('date', tap.date);
+            form.setValue('outcome', form.getValues('outcome') ?? tap.outcome);
           }}
         />
       )}

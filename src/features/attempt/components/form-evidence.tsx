@@ -13,8 +13,6 @@ import { useJournalState } from '@/store/hooks';
 import { type FormPart } from '../attempt-form';
 import { useQuestId } from '../hooks/use-quest-id';
 
-// The heading and three lines of the sentence.
-const FIRST_POINTS = 124;
 // The scale stays under the finger for as long as a quick correction takes.
 const PAUSE_MS = 600;
 
@@ -36,7 +34,7 @@ export function FormEvidence({ form, questId: known }: FormPart): ReactNode {
       const hasError =
         form.getFieldState('fearText').invalid ||
         form.getFieldState('ask.title').invalid;
-      if (part.current && !hasError) reveal(part.current, FIRST_POINTS);
+      if (part.current && !hasError) reveal(part.current, 'foot');
     }, PAUSE_MS);
     return () => clearTimeout(timer);
   }, [fearLevel, form, levelOnArrival, reveal]);

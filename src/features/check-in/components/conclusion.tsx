@@ -56,7 +56,7 @@ export function Conclusion({
           }
         </Note>
       )}
-      <Card className="gap-1.5">
+      <Card className="gap-1.5 bg-card">
         <Eyebrow tone="happened">{nameDay(attempt.date, state.today)}</Eyebrow>
         <Text variant="display">{attempt.questTitle}</Text>
         <GapBars attempt={attempt} lookingBack={checkIn.rating} />

@@ -36,6 +36,7 @@ function Tracks({ bars, feared }: { bars: Bar[]; feared: number }): ReactNode {
               rx={4}
               fill={colors[tone]}
               stroke={colors[tone]}
+              strokeWidth={2}
             />
           </Fragment>
         ))}

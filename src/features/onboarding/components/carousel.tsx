@@ -1,9 +1,6 @@
 import { type ReactNode, useRef, useState } from 'react';
-import { ScrollView, View } from 'react-native';
-import {
-  useSafeAreaFrame,
-  useSafeAreaInsets,
-} from 'react-native-safe-area-context';
+import { ScrollView, useWindowDimensions, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { Screen } from '@/components/screen';
 import { Button, Landscape, Text, Title } from '@/components/ui';
@@ -23,7 +20,7 @@ export function Carousel({ startsAtEnd, onDone }: Props): ReactNode {
   const scroller = useRef<ScrollView>(null);
   const [width, setWidth] = useState(0);
   const insets = useSafeAreaInsets();
-  const room = useSafeAreaFrame().height - insets.top - insets.bottom;
+  const room = useWindowDimensions().height - insets.top - insets.bottom;
   const scene = Math.max(
     LEAST_SCENE,
     Math.min(room * 0.58, room - WORDS_AND_BUTTONS)

@@ -34,7 +34,7 @@ export function DoneToday({
       ) : (
         <LinkCard
           edge="earned"
-          className="bg-quiet"
+
           trailing={null}
           onPress={() => router.navigate(pathTo('logged', latest.id))}
         >
