@@ -83,26 +83,23 @@ describe.each(VERSIONS)('format %i', (version) => {
   });
 });
 
-it('has fixtures for every format before the one in progress', () => {
-  const released = Array.from({ length: SCHEMA_VERSION - 1 }, (_, i) => i + 1);
-  expect(VERSIONS.slice(0, released.length)).toEqual(released);
+it('has fixtures for every format', () => {
+  expect(VERSIONS).toEqual(
+    Array.from({ length: SCHEMA_VERSION }, (_, i) => i + 1)
+  );
 });
 
 it('has a migration step for any field or table added since the latest fixtures', () => {
-  const latest = VERSIONS.at(-1);
-  const stored = storedRows(latest);
+  const stored = storedRows(SCHEMA_VERSION);
   const tables = TABLE_NAMES.map((name) => [name, stored[name] ?? []]);
   const journal = upgradeJournal(
     { ...stored, ...Object.fromEntries(tables) },
     SCHEMA_VERSION
   );
-  const withTodaysFields = expect({
+  // Today's format opens as it lies, so a field that it lacks would be undefined.
+  expect({
     ...contents(journal),
     receipts: journal.receipts.rows(),
     device: journal.device,
-  });
-  // Today's format opens as it lies, so a field that it lacks would be undefined.
-  if (latest === SCHEMA_VERSION) withTodaysFields.toEqual(stored);
-  // Until today's fixtures are written, the same comparison must see what was added.
-  else withTodaysFields.not.toEqual(stored);
+  }).toEqual(stored);
 });
