@@ -18,7 +18,8 @@ import { useAppState, useToday } from '@/store/hooks';
 export function TodayHeader({ isCrowded }: { isCrowded: boolean }): ReactNode {
   const today = useToday();
   const stamps = useAppState((state) => state.journal.stamps);
-  const height = useWindowDimensions().height < 700 ? 124 : isCrowded ? 148 : 172;
+  const height =
+    useWindowDimensions().height < 700 ? 124 : isCrowded ? 148 : 172;
   const count = stamps.size;
   return (
     <View className="-mx-4 -mb-4 -mt-2 pb-4" style={{ minHeight: height }}>
