@@ -1,4 +1,4 @@
-import { type ReactNode, useEffect, useRef, useState } from 'react';
+import { type ReactNode, useEffect, useRef } from 'react';
 import { useWatch } from 'react-hook-form';
 import { View } from 'react-native';
 
@@ -24,12 +24,13 @@ export function FormEvidence({ form, questId: known }: FormPart): ReactNode {
     control: form.control,
     name: ['fearText', 'fearLevel'],
   });
-  const [levelOnArrival] = useState(fearLevel);
+  const lastLevel = useRef(fearLevel);
   const reveal = useReveal();
   const part = useRef<View>(null);
 
   useEffect(() => {
-    if (fearLevel === levelOnArrival) return undefined;
+    if (fearLevel === lastLevel.current) return undefined;
+    lastLevel.current = fearLevel;
     const timer = setTimeout(() => {
       const hasError =
         form.getFieldState('fearText').invalid ||
@@ -37,7 +38,7 @@ export function FormEvidence({ form, questId: known }: FormPart): ReactNode {
       if (part.current && !hasError) reveal(part.current, 'foot');
     }, PAUSE_MS);
     return () => clearTimeout(timer);
-  }, [fearLevel, form, levelOnArrival, reveal]);
+  }, [fearLevel, form, reveal]);
 
   const evidence =
     fearLevel !== null &&
