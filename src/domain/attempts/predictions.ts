@@ -1,3 +1,4 @@
+import { hoursAfter } from '../calendar/dates';
 import { type FearForm } from '../journal/forms';
 import { type Journal, type Moment } from '../journal/journal';
 import { type Attempt, type Prediction, type Quest } from '../journal/model';
@@ -5,10 +6,14 @@ import { factsOf } from '../quests/catalog';
 import { setCurrent } from '../quests/current-quest';
 import { incompleteAttempts } from './incomplete';
 
+// A tap further ahead than this comes from a wrong clock, and would answer every new prediction.
+const A_YEAR_IN_HOURS = 365 * 24;
+
 const answers = (attempt: Attempt, prediction: Prediction): boolean =>
   attempt.needsCompletion &&
   attempt.questId === prediction.questId &&
-  attempt.createdAt >= prediction.createdAt;
+  attempt.createdAt >= prediction.createdAt &&
+  attempt.createdAt < hoursAfter(prediction.createdAt, A_YEAR_IN_HOURS);
 
 /** The prediction made before a watch or shortcut tap, kept to fill that attempt's form. */
 export const predictionBehind = (

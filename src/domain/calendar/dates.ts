@@ -66,8 +66,8 @@ export function shiftMonths(date: LocalDate, months: number): LocalDate {
 export const hoursAfter = (at: Instant, hours: number): Instant =>
   new Date(Date.parse(at) + hours * millisecondsInHour).toISOString();
 
-export const millisecondsAfter = (at: Instant, ms: number): Instant =>
-  new Date(Date.parse(at) + ms).toISOString();
+export const justAfter = (at: Instant): Instant =>
+  new Date(Date.parse(at) + 1).toISOString();
 
 export const mondayOf = (date: LocalDate): LocalDate =>
   shiftDays(date, -daysSinceMonday(date));

@@ -1,4 +1,4 @@
-import { millisecondsAfter } from '../calendar/dates';
+import { justAfter } from '../calendar/dates';
 import { type RehearsalForm } from '../journal/forms';
 import { type Journal, type Moment } from '../journal/journal';
 import { type Quest, type Rehearsal } from '../journal/model';
@@ -41,8 +41,7 @@ export function rehearse(
   if (form.script === '') return removeRehearsals(journal, questId);
   // Never before the last one, or a clock set back would hide the new script.
   const last = lastRehearsal(journal, questId)?.createdAt;
-  const createdAt =
-    last !== undefined && last >= at ? millisecondsAfter(last, 1) : at;
+  const createdAt = last !== undefined && last >= at ? justAfter(last) : at;
   const row = { id: newId(), questId, ...form, createdAt };
   return { ...journal, rehearsals: journal.rehearsals.put(row) };
 }

@@ -193,7 +193,7 @@ it("hands over an open form's draft only as it closes, with all that was typed",
   );
 });
 
-it('keeps predictions and taps in order when a clock that ran ahead is corrected', () => {
+it('keeps a tap with its own prediction, and a later one open, when a clock that ran ahead is corrected', () => {
   const app = testApp({ at: '2037-01-21T11:00Z' });
   app.goIn(QUEST.boldness2, 'One');
   app.actions.quickLog({ id: 'tap', questId: QUEST.boldness2, outcome: 'no' });
