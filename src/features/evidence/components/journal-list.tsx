@@ -55,6 +55,7 @@ export function JournalList({ header }: { header: ReactNode }): ReactNode {
     <ListScreen
       {...rows}
       Row={EntryRow}
+      rowsInView={5}
       empty={empty}
       footer={
         <Button

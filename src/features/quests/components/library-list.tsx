@@ -28,6 +28,7 @@ export function LibraryList({ header }: { header: ReactNode }): ReactNode {
     <ListScreen
       items={quests}
       Row={QuestRow}
+      rowsInView={7}
       empty={
         <EmptyState
           icon="search"
