@@ -28,7 +28,6 @@ export function LibraryList({ header }: { header: ReactNode }): ReactNode {
     <ListScreen
       items={quests}
       Row={QuestRow}
-      rowsInView={7}
       empty={
         <EmptyState
           icon="search"
